@@ -14,3 +14,12 @@ export interface PagerMessage {
   frame: string | null;
   source: MessageSource;
 }
+
+export interface SourceMessage extends PagerMessage {
+  /** The time as the source states it, which can be in the server's future. */
+  sourceTime: Date;
+}
+
+export function clampToNow(sourceTime: Date, now: Date): Date {
+  return sourceTime.getTime() > now.getTime() ? now : sourceTime;
+}
