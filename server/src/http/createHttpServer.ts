@@ -1,0 +1,45 @@
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { MINUTE_MS, SECOND_MS } from '@torenwacht/common/time';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import type { Config } from '../config';
+import { handleError, handleUnknownRoute } from './errors';
+import { OPEN_API_OPTIONS } from './openApi';
+import { compileSerializer, compileValidator } from './typeProvider';
+
+const MAX_BODY_BYTES = 128 * 1024;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const RATE_LIMIT_ADDRESS_COUNT = 50_000;
+
+/** Creates a Fastify instance with the behaviour that all routes share. */
+export async function createHttpServer(
+  config: Config,
+  logger: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  const server = Fastify({
+    loggerInstance: logger,
+    // A request log would hold client addresses and search terms.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  server.setValidatorCompiler(compileValidator);
+  server.setSerializerCompiler(compileSerializer);
+  server.setErrorHandler(handleError);
+  await server.register(swagger, OPEN_API_OPTIONS);
+  await server.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    cache: RATE_LIMIT_ADDRESS_COUNT,
+  });
+  server.setNotFoundHandler(
+    { preHandler: server.rateLimit() },
+    handleUnknownRoute,
+  );
+  return server;
+}

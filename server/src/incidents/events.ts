@@ -1,0 +1,42 @@
+import type { Incident } from '@torenwacht/common/incident';
+import { normalizeText } from '@torenwacht/common/text';
+import { MINUTE_MS } from '@torenwacht/common/time';
+import { getDispatchGapMs } from './dispatchGap';
+import type { IncidentRow } from './incidentRow';
+
+/** The longest gap between consecutive messages of one event. */
+export const EVENT_WINDOW_MS = 90 * MINUTE_MS;
+
+/** Returns null without a street or road position: a place is not an event. */
+export function getLocationKey({
+  place,
+  street,
+  locationPrecision,
+}: Incident): string | null {
+  if (street === null || (place === null && locationPrecision !== 'road')) {
+    return null;
+  }
+  return normalizeText(`${place ?? ''}|${street}`);
+}
+
+/**
+ * Returns the ids of the events that `row` belongs to, the earliest first. There
+ * are two when a late message closes the gap between two events.
+ */
+export function findEventIds(
+  row: IncidentRow,
+  storedRows: IncidentRow[],
+): string[] {
+  if (row.locationKey === null) {
+    return [];
+  }
+  const eventIds = storedRows
+    .filter(
+      storedRow =>
+        storedRow.locationKey === row.locationKey &&
+        getDispatchGapMs(storedRow, row) <= EVENT_WINDOW_MS,
+    )
+    .sort((a, b) => a.dispatchedAt.getTime() - b.dispatchedAt.getTime())
+    .map(({ eventId }) => eventId);
+  return [...new Set(eventIds)];
+}
