@@ -1,5 +1,5 @@
 import { isEscalation, isMajorIncident } from './escalation';
-import { SERVICES, type Incident } from './incident';
+import { includesService, type Incident } from './incident';
 import { getPlaceKeys } from './places';
 import type { AlertPreferences, QuietHours } from './subscription';
 import { normalizeText } from './text';
@@ -66,12 +66,6 @@ export function createAlertContext(input: AlertContextInput): AlertContext {
   };
 }
 
-function matchesService(filter: AlertFilter, { service }: Incident): boolean {
-  return service === 'unknown'
-    ? SERVICES.every(knownService => filter.services.includes(knownService))
-    : filter.services.includes(service);
-}
-
 function matchesFavorite(
   { placeKeys, stationKeys }: AlertFilter,
   candidate: AlertCandidate,
@@ -100,7 +94,7 @@ function hasMajorOverride(filter: AlertFilter, incident: Incident): boolean {
 function isEligible(filter: AlertFilter, candidate: AlertCandidate): boolean {
   const { incident } = candidate;
   if (
-    !matchesService(filter, incident) ||
+    !includesService(filter.services, incident.service) ||
     filter.excludedIncidentTypes.includes(incident.incidentType)
   ) {
     return false;

@@ -89,3 +89,13 @@ export type IncidentType = (typeof INCIDENT_TYPES)[number];
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 export type EscalationLevel = (typeof ESCALATION_LEVELS)[number];
 export type LocationPrecision = (typeof LOCATION_PRECISIONS)[number];
+
+/** An unknown service is included only when all three services are selected. */
+export function includesService(
+  selectedServices: Service[],
+  service: IncidentService,
+): boolean {
+  return service === 'unknown'
+    ? SERVICES.every(knownService => selectedServices.includes(knownService))
+    : selectedServices.includes(service);
+}

@@ -57,6 +57,20 @@ function listPlaces(): Place[] {
 export const PLACES: Place[] = listPlaces();
 export const MUNICIPALITIES: Municipality[] = municipalities;
 
+/** Returns the place called `placeName`, or both for a bare "Niekerk". */
+export function findPlaces(placeName: string): Place[] {
+  return PLACES.filter(
+    ({ name, baseName }) => name === placeName || baseName === placeName,
+  );
+}
+
+/** Includes the places that lie only partly in `municipality`. */
+export function listMunicipalityPlaces(municipality: string): Place[] {
+  return registerRows
+    .filter(row => row.municipality === municipality)
+    .flatMap(row => findPlaces(getPlaceName(row.registerName, municipality)));
+}
+
 /**
  * Returns the normalized favourite names that `incident` matches. A bare
  * "Niekerk" matches both villages; a place outside the province matches none.
@@ -68,8 +82,9 @@ export function getPlaceKeys({
   if (place === null || isOutsideProvince) {
     return [];
   }
-  const aliases = PLACES.filter(
-    ({ name, baseName }) => name === place || baseName === place,
-  ).flatMap(({ name, baseName }) => [name, baseName]);
+  const aliases = findPlaces(place).flatMap(({ name, baseName }) => [
+    name,
+    baseName,
+  ]);
   return [...new Set([place, ...aliases])].map(normalizeText);
 }
