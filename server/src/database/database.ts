@@ -1,10 +1,19 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
+import type { AdReportRow } from '../ads/adReportQueries';
 import type { IncidentRow, IncidentStateRow } from '../incidents/incidentRow';
+import type { SourceTables } from '../ingest/sourceTables';
+import type { ImportedUnitTable } from '../units/unitQueries';
+import type { FailingPushPlatformRow } from '../push/failingPlatforms';
+import type { SubscriptionRow } from '../subscriptions/subscriptionRow';
 
-export interface Tables {
+export interface Tables extends SourceTables {
   incidents: IncidentRow;
   incidentState: IncidentStateRow;
+  subscriptions: SubscriptionRow;
+  failingPushPlatforms: FailingPushPlatformRow;
+  importedUnits: ImportedUnitTable;
+  adReports: AdReportRow;
 }
 
 /** The database, or a transaction on it. */

@@ -1,10 +1,13 @@
 const CAPCODE_LENGTH = 7;
-/** A longer FLEX address is no P2000 capcode; it results from a bit error. */
-const CAPCODE_PATTERN = /\b0{0,3}\d{7}\b/g;
+/**
+ * Seven digits after any zero padding; a longer FLEX address results from a bit
+ * error. The lookbehind excludes phone numbers and the decimals of coordinates.
+ */
+const CAPCODE_PATTERN = /\b(?<!\b\d{1,4}[.,-])0{0,3}\d{7}\b/g;
 
 /** Turns tabs and line breaks into spaces and removes other control characters. */
 export function removeControlCharacters(text: string): string {
-  return text.replace(/[\t\r\n]/g, ' ').replace(/[\p{Cc}\uFEFF]/gu, '');
+  return text.replace(/[\t\r\n]/g, ' ').replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '');
 }
 
 /** Returns the distinct capcodes in `text`, as seven digits each. */

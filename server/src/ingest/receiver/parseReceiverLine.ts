@@ -29,6 +29,11 @@ export interface Rejection {
   reason: string;
 }
 
+export interface LineRejection extends Rejection {
+  /** Starts at 1. */
+  lineNumber: number;
+}
+
 export type ParsedLine =
   | { kind: 'message'; message: SourceMessage }
   | { kind: 'part'; part: MessagePart }

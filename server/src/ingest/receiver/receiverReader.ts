@@ -1,11 +1,10 @@
 import type { SourceMessage } from '../pagerMessage';
 import { joinMessageParts, type MessagePart } from './messageParts';
-import { parseReceiverLine, type Rejection } from './parseReceiverLine';
-
-export interface LineRejection extends Rejection {
-  /** Starts at 1. */
-  lineNumber: number;
-}
+import {
+  type LineRejection,
+  parseReceiverLine,
+  type Rejection,
+} from './parseReceiverLine';
 
 export interface ReceiverReader {
   /**

@@ -1,0 +1,78 @@
+import { hash } from 'node:crypto';
+import { MINUTE_MS } from '@torenwacht/common/time';
+import { type Selectable, sql } from 'kysely';
+import type { Database } from '../../database/database';
+import type { SourceTables } from '../sourceTables';
+import type { MessagePart } from './messageParts';
+
+// The lines of one message can reach different server processes, so they are
+// joined from a table. Each request commits its parts before it lists them:
+// of two concurrent requests, at least one sees the parts of both.
+
+/** Joined parts stay this long, so that a retried line is recognized. */
+const RETENTION_MS = 15 * MINUTE_MS;
+
+export type StoredPart = Selectable<SourceTables['messageParts']>;
+
+export async function insertParts(
+  database: Database,
+  parts: MessagePart[],
+): Promise<void> {
+  if (parts.length === 0) {
+    return;
+  }
+  const rows = parts.map(part => {
+    const { sourceTime, flag, frame, capcodes, text } = part;
+    const line = JSON.stringify([sourceTime, flag, frame, capcodes, text]);
+    return { ...part, lineHash: hash('sha256', line) };
+  });
+  // One JSON parameter, because a backlog exceeds the 65,535 of a statement.
+  await sql`
+    insert into message_parts
+      (line_hash, flag, frame, capcodes, text, source_time, dispatched_at)
+    select * from json_to_recordset(${JSON.stringify(rows)}) as part (
+      "lineHash" text, flag text, frame text, capcodes text[], text text,
+      "sourceTime" timestamptz, "dispatchedAt" timestamptz
+    )
+    on conflict do nothing
+  `.execute(database);
+}
+
+/** Returns the unjoined parts, and the joined ones that they may belong to. */
+export function listCandidateParts(database: Database): Promise<StoredPart[]> {
+  const earliestTime = sql<Date>`(
+    select min(source_time) - interval '2 minutes'
+    from message_parts where not is_joined
+  )`;
+  return database
+    .selectFrom('messageParts')
+    .selectAll()
+    .where('sourceTime', '>=', earliestTime)
+    .orderBy('id')
+    .execute();
+}
+
+export async function markPartsJoined(
+  database: Database,
+  parts: StoredPart[],
+): Promise<void> {
+  if (parts.length === 0) {
+    return;
+  }
+  await sql`
+    update message_parts set is_joined = true
+    where id = any(${parts.map(({ id }) => id)}) and not is_joined
+  `.execute(database);
+}
+
+/** `oldestLineMs` is the time of the oldest line that can still be retried. */
+export async function deleteExpiredParts(
+  database: Database,
+  oldestLineMs: number,
+): Promise<void> {
+  await database
+    .deleteFrom('messageParts')
+    .where('isJoined', '=', true)
+    .where('dispatchedAt', '<', new Date(oldestLineMs - RETENTION_MS))
+    .execute();
+}

@@ -1,0 +1,39 @@
+import type { Database } from '../database/database';
+import type { SourceTables } from './sourceTables';
+
+export type SourceStatus = SourceTables['sourceStatuses'];
+
+/** Never moves `lastMessageAt` back, so an old log does not show as an outage. */
+export async function recordSourceStatus(
+  database: Database,
+  { source, lastMessageAt }: SourceStatus,
+): Promise<void> {
+  await database
+    .insertInto('sourceStatuses')
+    .values({ source, lastMessageAt })
+    .onConflict(conflict =>
+      conflict
+        .column('source')
+        .doUpdateSet({ lastMessageAt })
+        .where('sourceStatuses.lastMessageAt', '<', lastMessageAt),
+    )
+    .execute();
+}
+
+export function listSourceStatuses(
+  database: Database,
+): Promise<SourceStatus[]> {
+  return database
+    .selectFrom('sourceStatuses')
+    .selectAll()
+    .orderBy('lastMessageAt', 'desc')
+    .execute();
+}
+
+/** Returns the newest source time of any message, from anywhere in the country. */
+export async function getLastMessageAt(
+  database: Database,
+): Promise<Date | null> {
+  const [newestStatus] = await listSourceStatuses(database);
+  return newestStatus?.lastMessageAt ?? null;
+}
