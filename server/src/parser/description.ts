@@ -1,0 +1,103 @@
+import type { Incident } from '@torenwacht/common/incident';
+import { findLifeboatStation, isHelicopterCode } from './capcodes';
+import { toSentenceCase } from './letterCase';
+import type { MessageLocation } from './location/locateMessage';
+import type { MessageLayout } from './messageLayout';
+import { parseMessageType } from './messageType';
+import type { IncidentClass } from './vocabulary/incidentClass';
+import { MESSAGE_TYPE_HEADLINES } from './vocabulary/keywords';
+import {
+  AMBULANCE_BRIDGE_HEADLINE,
+  HELICOPTER_HEADLINE,
+  OTHER_BRIDGE_HEADLINE,
+  RIDE_HEADLINES,
+} from './vocabulary/medicalClasses';
+import { LIFEBOAT_HEADLINE } from './vocabulary/assistanceClasses';
+
+type Description = Pick<
+  Incident,
+  'readableText' | 'incidentType' | 'messageType' | 'siteName'
+>;
+type Subject = Pick<IncidentClass, 'incidentType' | 'headline'>;
+
+interface DescriptionInput {
+  layout: MessageLayout;
+  location: MessageLocation;
+  /** Capcodes and vehicle numbers. */
+  unitCodes: string[];
+  isForBridgeKeeper: boolean;
+}
+
+function findBridgeSubject({
+  text,
+  priorityCode,
+}: MessageLayout): Subject | null {
+  if (/brandweer|\bbrw\b|politie|hulpdienst/i.test(text)) {
+    return { incidentType: 'bridgeWarning', headline: OTHER_BRIDGE_HEADLINE };
+  }
+  return priorityCode || /ambu|spoed|passage|vrij ?houden|dicht/i.test(text)
+    ? { incidentType: 'bridgeWarning', headline: AMBULANCE_BRIDGE_HEADLINE }
+    : null;
+}
+
+/** Returns the class in the text, or else the one that the units imply. */
+function findSubject({
+  layout,
+  unitCodes,
+  isForBridgeKeeper,
+}: DescriptionInput): Subject | null {
+  const { incidentClass, priorityCode } = layout;
+  if (isForBridgeKeeper) {
+    return findBridgeSubject(layout);
+  }
+  if (incidentClass || parseMessageType(layout) === 'notice') {
+    return incidentClass;
+  }
+  if (unitCodes.some(isHelicopterCode)) {
+    return { incidentType: 'helicopter', headline: HELICOPTER_HEADLINE };
+  }
+  if (priorityCode?.service === 'ambulance') {
+    return {
+      incidentType: 'medical',
+      headline: RIDE_HEADLINES[priorityCode.priority],
+    };
+  }
+  return priorityCode && findLifeboatStation(unitCodes)
+    ? { incidentType: 'waterRescue', headline: LIFEBOAT_HEADLINE }
+    : null;
+}
+
+/** Returns the words of an unknown class, or else the whole text. */
+function extractUnknownSubject({ layout, location }: DescriptionInput): string {
+  if (layout.isPoliceForm && location.place !== null) {
+    return layout.text
+      .replace(/\bprio ?\d.*/i, '')
+      .replaceAll('/', ', ')
+      .toLowerCase();
+  }
+  return (location.street && location.siteName) ?? layout.text;
+}
+
+export function describeMessage(input: DescriptionInput): Description {
+  const { layout, location } = input;
+  const subject = findSubject(input);
+  const isDispatch =
+    subject !== null ||
+    !layout.isFreeText ||
+    location.street !== null ||
+    /\b(inzet|spoed|grip)/i.test(layout.text);
+  const messageType =
+    parseMessageType(layout) ?? (isDispatch ? 'dispatch' : 'notice');
+  // The end of an unknown class cannot be told from the start of the site.
+  const isSiteReliable =
+    subject !== null || layout.isPoliceForm || input.isForBridgeKeeper;
+  return {
+    readableText:
+      subject?.headline ??
+      MESSAGE_TYPE_HEADLINES[messageType] ??
+      toSentenceCase(extractUnknownSubject(input).replace(/\s+/g, ' ').trim()),
+    incidentType: subject?.incidentType ?? 'other',
+    messageType,
+    siteName: isSiteReliable ? location.siteName : null,
+  };
+}

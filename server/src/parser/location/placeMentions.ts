@@ -1,0 +1,175 @@
+import {
+  PLACES,
+  type Coordinates,
+  type Place,
+} from '@torenwacht/common/places';
+import type { MessageLayout } from '../messageLayout';
+import {
+  createPhraseIndex,
+  listPhrases,
+  matchPhrase,
+  type PhraseMatch,
+} from '../phraseIndex';
+import { createNameKey, getKey, joinKeys, splitTokens } from '../tokens';
+import {
+  GERMAN_PLACES,
+  GERMANY,
+  HOME_PROVINCE,
+  PLACE_ALIASES,
+  PLACE_SUFFIXES,
+} from '../vocabulary/placeWords';
+import { isCorruptedName, MIN_CORRUPTED_KEY_LENGTH } from './corruptedNames';
+import { groupByKey, readGazetteerFile } from './gazetteerFile';
+import { listStreetsInPlace } from './streetRegister';
+
+export interface ExternalPlace {
+  name: string;
+  municipality: string | null;
+  province: string;
+  coordinates: Coordinates | null;
+}
+
+/** All places of one name, inside the province and outside it. */
+interface Namesakes {
+  localPlaces: Place[];
+  externalPlaces: ExternalPlace[];
+}
+
+/** A place name in a message, narrowed down by its suffix. */
+export interface PlaceMention extends Namesakes {
+  startIndex: number;
+  /** The index of the first token after the name and its suffix. */
+  endIndex: number;
+}
+
+const CORRUPTED_NAME_TOKEN_COUNTS = [3, 2, 1];
+
+const EXTERNAL_PLACES: ExternalPlace[] = [
+  ...readGazetteerFile<'place' | 'municipality' | 'province' | 'lat' | 'lon'>(
+    'external_places.csv',
+  ).map(({ place, municipality, province, lat, lon }) => ({
+    name: place,
+    municipality,
+    province,
+    coordinates: { lat: Number(lat), lon: Number(lon) },
+  })),
+  ...GERMAN_PLACES.map(name => ({
+    name,
+    municipality: null,
+    province: GERMANY,
+    coordinates: null,
+  })),
+];
+
+const localPlacesByKey = groupByKey(PLACES, place =>
+  createNameKey(place.baseName),
+);
+for (const [name, aliases] of Object.entries(PLACE_ALIASES)) {
+  for (const alias of aliases) {
+    localPlacesByKey.set(
+      createNameKey(alias),
+      PLACES.filter(place => place.name === name),
+    );
+  }
+}
+const externalPlacesByKey = groupByKey(EXTERNAL_PLACES, place =>
+  createNameKey(place.name),
+);
+const placeKeys = [
+  ...new Set([...localPlacesByKey.keys(), ...externalPlacesByKey.keys()]),
+];
+
+function getNamesakes(key: string): Namesakes {
+  return {
+    localPlaces: localPlacesByKey.get(key) ?? [],
+    externalPlaces: externalPlacesByKey.get(key) ?? [],
+  };
+}
+
+const placeIndex = createPhraseIndex(
+  placeKeys.map(key => [key, getNamesakes(key)] as const),
+);
+
+const municipalityNames = new Set(
+  [...PLACES, ...EXTERNAL_PLACES].flatMap(place => place.municipality ?? []),
+);
+const suffixIndex = createPhraseIndex([
+  ...municipalityNames.entries(),
+  ...PLACE_SUFFIXES,
+]);
+
+/** A village in two municipalities becomes its part in `area`. */
+function narrowLocalPlace(place: Place, area: string): Place[] {
+  if (
+    listStreetsInPlace(place.name).some(
+      ({ municipality }) => municipality === area,
+    )
+  ) {
+    return [{ ...place, municipality: area }];
+  }
+  return area === HOME_PROVINCE ? [place] : [];
+}
+
+function applySuffix(
+  { text, tokens }: MessageLayout,
+  { value: namesakes, startIndex, endIndex }: PhraseMatch<Namesakes>,
+): PlaceMention {
+  const bareMention = { ...namesakes, startIndex, endIndex };
+  const suffix = matchPhrase(
+    suffixIndex,
+    tokens,
+    getKey(tokens, endIndex) === 'gem' ? endIndex + 1 : endIndex,
+  );
+  // In "Zuidwolde Dr. Bosstraat" the abbreviation is a title, not Drenthe.
+  if (
+    !suffix ||
+    /^\w\w\. ?\p{L}/u.test(text.slice(tokens[endIndex]?.startOffset))
+  ) {
+    return bareMention;
+  }
+  const area = suffix.value;
+  const localPlaces = namesakes.localPlaces.flatMap(place =>
+    narrowLocalPlace(place, area),
+  );
+  const externalPlaces = namesakes.externalPlaces.filter(
+    place => place.province === area || place.municipality === area,
+  );
+  return localPlaces.length + externalPlaces.length > 0
+    ? { localPlaces, externalPlaces, startIndex, endIndex: suffix.endIndex }
+    : bareMention;
+}
+
+export function startsWithPlaceName(text: string): boolean {
+  return matchPhrase(placeIndex, splitTokens(text), 0) !== null;
+}
+
+/** Lists every place name in the message, also those in street and site names. */
+export function listPlaceMentions(layout: MessageLayout): PlaceMention[] {
+  return listPhrases(placeIndex, layout.tokens).map(match =>
+    applySuffix(layout, match),
+  );
+}
+
+/** Reads a cut-off or garbled name where the message's form has its place. */
+export function listCorruptedMentions(layout: MessageLayout): PlaceMention[] {
+  const { tokens, bodyIndex, trailerIndex, isPoliceForm } = layout;
+  const hasSuffix = matchPhrase(suffixIndex, tokens, trailerIndex - 1) !== null;
+  const nameEndIndex = hasSuffix ? trailerIndex - 1 : trailerIndex;
+  return CORRUPTED_NAME_TOKEN_COUNTS.flatMap(tokenCount => {
+    const startIndex = isPoliceForm ? bodyIndex : nameEndIndex - tokenCount;
+    const endIndex = startIndex + tokenCount;
+    const key = joinKeys(tokens.slice(startIndex, endIndex));
+    if (startIndex < bodyIndex || key.length < MIN_CORRUPTED_KEY_LENGTH) {
+      return [];
+    }
+    return placeKeys
+      .filter(placeKey => isCorruptedName(key, placeKey))
+      .map(placeKey =>
+        applySuffix(layout, {
+          value: getNamesakes(placeKey),
+          startIndex,
+          endIndex,
+        }),
+      );
+  });
+}

@@ -1,0 +1,53 @@
+import {
+  isGroningenUnitCapcode,
+  isHelicopterCode,
+  isOtherRegionCapcode,
+  isProvincialMonitorCapcode,
+} from '../capcodes';
+import type { MessageLayout } from '../messageLayout';
+import { isGroningenVehicle } from '../vehicleNumbers';
+
+const NORTHERN_TALK_GROUP = 'bnn';
+/** How the helicopter's control room names Groningen. */
+const REGION_NUMBER_PATTERN = /\bregio 0?1\b/i;
+
+/** What a message tells about its region, apart from its address. */
+export interface RegionEvidence {
+  callsGroningenUnit: boolean;
+  /** True also for Groningen's monitor codes and its region number. */
+  indicatesGroningen: boolean;
+  indicatesOtherRegion: boolean;
+  /** Whether the form is that of the three northern provinces. */
+  isNorthernForm: boolean;
+}
+
+export function collectRegionEvidence(
+  layout: MessageLayout,
+  capcodes: string[],
+  vehicleNumbers: string[],
+): RegionEvidence {
+  const hasOtherRegionCapcode = capcodes.some(isOtherRegionCapcode);
+  // In another region's free text, "010126" is more likely a date.
+  const areVehiclesReliable = !layout.isFreeText || !hasOtherRegionCapcode;
+  const callsGroningenUnit =
+    capcodes.some(isGroningenUnitCapcode) ||
+    (areVehiclesReliable && vehicleNumbers.some(isGroningenVehicle));
+  // Helicopters fly to every province.
+  const callsHelicopter =
+    capcodes.some(isHelicopterCode) || vehicleNumbers.some(isHelicopterCode);
+  return {
+    callsGroningenUnit,
+    indicatesGroningen:
+      callsGroningenUnit ||
+      capcodes.some(isProvincialMonitorCapcode) ||
+      REGION_NUMBER_PATTERN.test(layout.text),
+    indicatesOtherRegion:
+      !callsHelicopter &&
+      (hasOtherRegionCapcode ||
+        !vehicleNumbers.every(isGroningenVehicle) ||
+        (layout.talkGroup !== null &&
+          layout.talkGroup !== NORTHERN_TALK_GROUP)),
+    isNorthernForm:
+      layout.isPoliceForm || layout.talkGroup === NORTHERN_TALK_GROUP,
+  };
+}
