@@ -1,0 +1,31 @@
+import { listEscalationLabels } from '@torenwacht/common/escalation';
+import type { Incident, MessageType } from '@torenwacht/common/incident';
+
+const MESSAGE_TYPE_LABELS: Partial<Record<MessageType, string>> = {
+  cancellation: 'Alarm ingetrokken',
+  exercise: 'Oefening',
+  test: 'Test',
+};
+
+export const TEST_ALARM_TEXT = {
+  title: 'Proefalarm',
+  body: 'Meldingen van Torenwacht komen aan op deze telefoon.',
+};
+
+/** A message type replaces the priority, so that it does not read as an alarm. */
+export function formatNotificationTitle(incident: Incident): string {
+  const priorityLabel = incident.priority && `Prio ${incident.priority}`;
+  return [
+    MESSAGE_TYPE_LABELS[incident.messageType] ?? priorityLabel,
+    incident.readableText,
+    ...listEscalationLabels(incident),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function formatNotificationBody(incident: Incident): string {
+  const { siteName, street, place, municipality } = incident;
+  const parts = [siteName, street, place ?? municipality].filter(Boolean);
+  return parts.length > 0 ? parts.join(', ') : 'Locatie onbekend';
+}
