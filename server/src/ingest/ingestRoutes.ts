@@ -32,6 +32,9 @@ export const ingestRoutes: RoutePlugin<IngestRouteOptions> = async (
     { parseAs: 'buffer' },
     (_request, body, done) => done(null, body.toString()),
   );
+  server.addContentTypeParser('*', (_request, _body, done) =>
+    done(new HttpError(415, 'Content-Type must be text/plain')),
+  );
 
   server.post(
     '/ingest',
