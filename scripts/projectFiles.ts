@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
@@ -10,4 +10,17 @@ export function resolveProjectPath(...segments: string[]): string {
 
 export function readProjectText(...segments: string[]): string {
   return readFileSync(resolveProjectPath(...segments), 'utf8');
+}
+
+/** Lists the files below `directory` that end in `extension`, relative to the repository root. */
+export function listProjectFiles(
+  directory: string,
+  extension: string,
+): string[] {
+  return readdirSync(resolveProjectPath(directory), {
+    encoding: 'utf8',
+    recursive: true,
+  })
+    .filter(fileName => fileName.endsWith(extension))
+    .map(fileName => path.join(directory, fileName));
 }
