@@ -1,3 +1,4 @@
+import { AMBULANCE_GROUPS } from './data/units/ambulances';
 import { BRIDGES_BY_PLACE } from './data/units/bridges';
 import {
   GRONINGEN_STATIONS,
@@ -120,6 +121,7 @@ export const BRIDGES: Bridge[] = Object.entries(BRIDGES_BY_PLACE).flatMap(
 export const BUNDLED_UNITS: UnitCode[] = [
   ...Object.values(STATIONS_BY_MUNICIPALITY).flatMap(listStationGroups),
   ...REGIONAL_GROUPS,
+  ...AMBULANCE_GROUPS,
   ...LIFEBOAT_GROUPS,
   ...HELICOPTER_GROUPS,
   ...GERMAN_GROUPS,

@@ -9,7 +9,8 @@ export interface Token {
   isBracketed: boolean;
 }
 
-const TOKEN_PATTERN = /\d+(?:[-,.]\d+)+|[BbNn]\.[Vv]\.|[\p{L}\d][\p{L}\p{M}\d]*/gu;
+const TOKEN_PATTERN =
+  /\d+(?:[-,.]\d+)+|[BbNn]\.[Vv]\.|[\p{L}\d][\p{L}\p{M}\d]*/gu;
 const BRACKET_PAIR_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
 
 export function splitTokens(text: string): Token[] {

@@ -67,7 +67,11 @@ export const REGIONAL_GROUPS: UnitGroup[] = [
     station: 'Regio Groningen',
     service: 'ambulance',
     units: {
-      'Geneeskundig officier van dienst': '0420300 0420550',
+      Soloambulance:
+        '01-321 01-322 01-345 01-346 01-381 01-382 01-383 01-384 01-385 01-386',
+      'Mobiele intensive care': '01-301',
+      'Geneeskundig officier van dienst':
+        '01-801 01-802 01-803 01-804 01-805 0420300 0420550',
       'Geneeskundig officier van dienst Noord': '0420301 0420551',
       'Geneeskundig officier van dienst Oost': '0420302 0420552',
       'Commandant geneeskundige zorg': '0402060',
