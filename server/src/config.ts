@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import * as v from 'valibot';
 import {
   createUrlSchema,
@@ -5,9 +6,39 @@ import {
   parseEnvironment,
   type Environment,
 } from './environment';
+import { pushConfigSchema } from './push/pushConfig';
 import { createIntegerSchema } from './validation';
 
 const portSchema = createIntegerSchema(0, 65_535);
+
+const PRIVATE_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+
+function isAddressRange(range: string): boolean {
+  const address = range.replace(/\/\d{1,3}$/, '');
+  return PRIVATE_RANGE_NAMES.includes(range) || isIP(address) !== 0;
+}
+
+/**
+ * "true" stands for the private ranges, because trusting every address would
+ * let a client choose its own rate-limit key.
+ */
+function listTrustedRanges(text: string): string[] {
+  if (text === 'false') {
+    return [];
+  }
+  return text === 'true'
+    ? PRIVATE_RANGE_NAMES
+    : text.split(',').map(range => range.trim());
+}
+
+const trustProxySchema = v.pipe(
+  v.string(),
+  v.transform(listTrustedRanges),
+  v.everyItem(
+    isAddressRange,
+    'must be true, false or comma-separated IP addresses and CIDR ranges',
+  ),
+);
 
 export const configSchema = v.object({
   DATABASE_URL: createUrlSchema(['postgres://', 'postgresql://']),
@@ -22,7 +53,7 @@ export const configSchema = v.object({
   PORT: v.optional(portSchema, '3000'),
   METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
   METRICS_PORT: v.optional(portSchema),
-  TRUST_PROXY: v.optional(v.string()),
+  TRUST_PROXY: v.optional(trustProxySchema, 'false'),
   RATE_LIMIT_PER_MINUTE: v.optional(
     createIntegerSchema(1, 1_000_000_000),
     '6000',
@@ -34,6 +65,7 @@ export const configSchema = v.object({
     v.picklist(['debug', 'info', 'warn', 'error', 'silent']),
     'info',
   ),
+  ...pushConfigSchema.entries,
 });
 
 export type Config = v.InferOutput<typeof configSchema>;

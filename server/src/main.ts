@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { runCommand } from './cli/runCommand';
 import { loadConfig } from './config';
 import { createLogger } from './logger';
+import { closePushSenders, createPushSenders } from './push/createPushSenders';
 import { startServer } from './startServer';
 
 const SHUTDOWN_TIMEOUT_MS = 30 * SECOND_MS;
@@ -10,7 +11,8 @@ const SHUTDOWN_TIMEOUT_MS = 30 * SECOND_MS;
 runCommand(async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const server = await startServer({ config, pushSenders: {}, logger });
+  const pushSenders = createPushSenders(config);
+  const server = await startServer({ config, pushSenders, logger });
 
   closeWithGrace(
     { delay: SHUTDOWN_TIMEOUT_MS, logger },
@@ -21,6 +23,7 @@ runCommand(async () => {
         logger.info({ signal }, 'Shutting down');
       }
       await server.close();
+      await closePushSenders(pushSenders);
     },
   );
   logger.info({ url: server.url, metricsUrl: server.metricsUrl }, 'Started');

@@ -31,3 +31,12 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   await migrateDatabase(testDatabase.pool);
   return testDatabase;
 }
+
+/** Whether a query on the database of `pool` is waiting for a lock. */
+export async function hasBlockedQuery(pool: Pool): Promise<boolean> {
+  const { rowCount } = await pool.query(
+    `SELECT FROM pg_stat_activity
+     WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount !== 0;
+}

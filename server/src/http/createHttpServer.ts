@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MINUTE_MS, SECOND_MS } from '@torenwacht/common/time';
@@ -13,6 +14,7 @@ import { compileSerializer, compileValidator } from './typeProvider';
 
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const STARTUP_TIMEOUT_MS = MINUTE_MS;
 const RATE_LIMIT_ADDRESS_COUNT = 50_000;
 
 /** Creates a Fastify instance with the behaviour that all routes share. */
@@ -24,14 +26,23 @@ export async function createHttpServer(
     loggerInstance: logger,
     // A request log would hold client addresses and search terms.
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: config.TRUST_PROXY,
+    trustProxy: config.TRUST_PROXY.length > 0 && config.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    pluginTimeout: STARTUP_TIMEOUT_MS,
   });
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
+  // A connection that is busy at shutdown would otherwise stay open afterwards.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
   await server.register(swagger, OPEN_API_OPTIONS);
+  await server.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
   await server.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE_MS,

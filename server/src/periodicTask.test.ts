@@ -1,0 +1,34 @@
+import { createLogger } from './logger';
+import { createPeriodicTask } from './periodicTask';
+
+const INTERVAL_MS = 1000;
+
+function createTestTask(runTask: () => Promise<unknown>) {
+  const logger = createLogger('silent');
+  return createPeriodicTask({
+    name: 'Test',
+    intervalMs: INTERVAL_MS,
+    runTask,
+    logger,
+  });
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('runs again after a failed run', async () => {
+  const runTask = jest.fn().mockRejectedValue(new Error('task failure'));
+
+  await createTestTask(runTask).start();
+  await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
+
+  expect(runTask).toHaveBeenCalledTimes(3);
+});
+
+it('leaves no timer when it is stopped during a run', async () => {
+  const task = createTestTask(async () => undefined);
+
+  await Promise.all([task.start(), task.stop()]);
+
+  expect(jest.getTimerCount()).toBe(0);
+});

@@ -1,0 +1,13 @@
+/** Settles as `promise` does, unless `timeoutMs` passes first. */
+export function rejectAfterTimeout<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
