@@ -51,9 +51,12 @@ function listPlaces(): Place[] {
       placesByName.set(name, { ...row, name, baseName });
     }
   }
-  return [...placesByName.values()];
+  return [...placesByName.values()].sort(
+    (first, second) => second.addressCount - first.addressCount,
+  );
 }
 
+/** Largest first. */
 export const PLACES: Place[] = listPlaces();
 export const MUNICIPALITIES: Municipality[] = municipalities;
 

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from './colors';
+import { useTheme } from './useTheme';
+
+/** Builds a style sheet for each theme, and returns a hook that selects one. */
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (theme: Theme) => Styles): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
