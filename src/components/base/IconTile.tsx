@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TintName } from '../../theme/colors';
+import { layout } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
+import type { IconName } from '../../types/icon';
+import Icon from './Icon';
+
+interface IconTileProps {
+  icon: IconName;
+  tint?: TintName;
+}
+
+export default function IconTile({
+  icon,
+  tint = 'neutral',
+}: IconTileProps): ReactNode {
+  const { background, text } = useTheme().tints[tint];
+  return (
+    <View style={[styles.tile, { backgroundColor: background }]}>
+      <Icon name={icon} color={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: layout.radius,
+  },
+});

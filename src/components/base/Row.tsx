@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../theme/layout';
+import AppText from './AppText';
+
+export interface RowProps {
+  title: ReactNode;
+  description?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The layout of one row in a Panel. */
+export default function Row({
+  title,
+  description,
+  leading,
+  trailing,
+}: RowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {description ? (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: layout.cardPadding,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1, gap: 1 },
+});

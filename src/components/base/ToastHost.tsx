@@ -1,0 +1,84 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToast, useToastStore } from '../../stores/toastStore';
+import { darkTheme, shadows } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { layout } from '../../theme/layout';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+/** Clears both the tab bar and Detail's button bar. */
+const BOTTOM_OFFSET = 88;
+
+const ICONS = {
+  success: { name: 'check-circle', color: darkTheme.tints.green.text },
+  error: { name: 'alert-circle', color: darkTheme.tints.red.text },
+} as const;
+
+export default function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const toast = useToastStore(state => state.toast);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    const timer = setTimeout(dismissToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  const { type, message, action } = toast;
+  return (
+    <Animated.View entering={FadeInDown} style={[styles.toast, { bottom }]}>
+      <Icon {...ICONS[type]} size={20} />
+      <AppText variant="bodyStrong" color="white" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        >
+          <AppText
+            variant="label"
+            color="accent"
+            maxFontSizeMultiplier={layout.compactFontScale}
+          >
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toast: {
+    position: 'absolute',
+    left: layout.screenPadding,
+    right: layout.screenPadding,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: layout.cardPadding,
+    borderRadius: layout.radius,
+    backgroundColor: colors.surfaceStrong,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: layout.cardPadding },
+  action: { justifyContent: 'center' },
+}));

@@ -1,0 +1,51 @@
+import type { DecodedUnit } from '@torenwacht/common/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getUnitIcon } from '../../data/icons';
+import { SERVICE_COLORS } from '../../theme/colors';
+import { layout } from '../../theme/layout';
+import AppText from '../base/AppText';
+import IconTile from '../base/IconTile';
+import Row from '../base/Row';
+
+interface UnitRowProps {
+  decodedUnit: DecodedUnit;
+}
+
+export default function UnitRow({
+  decodedUnit: { code, codeType, unit },
+}: UnitRowProps): ReactNode {
+  const { t } = useTranslation();
+  if (!unit) {
+    return (
+      <Row
+        title={code}
+        description={t(`detail.unknownUnit.${codeType}`)}
+        leading={<IconTile icon="help" />}
+      />
+    );
+  }
+  return (
+    <Row
+      title={unit.unitName}
+      description={unit.station}
+      leading={
+        <IconTile
+          icon={getUnitIcon(unit)}
+          tint={SERVICE_COLORS[unit.service].tint}
+        />
+      }
+      trailing={
+        unit.vehicleNumber !== null && (
+          <AppText
+            variant="code"
+            color="textSecondary"
+            maxFontSizeMultiplier={layout.compactFontScale}
+          >
+            {unit.vehicleNumber}
+          </AppText>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTodayNumber } from '../../stores/clockStore';
+import {
+  useConnectionStore,
+  useIsOffline,
+  useIsReceptionDown,
+} from '../../stores/connectionStore';
+import { formatDayAndTime } from '../../utils/formatTime';
+import Banner from '../base/Banner';
+
+/** Says why the list may be out of date, if it may be. */
+export default function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isReceptionDown = useIsReceptionDown();
+  const succeededAt = useConnectionStore(state => state.lastPollSucceededAt);
+  const todayNumber = useTodayNumber();
+
+  if (isOffline) {
+    const message =
+      succeededAt === null
+        ? t('live.offline')
+        : t('live.offlineSince', {
+            time: formatDayAndTime(succeededAt, todayNumber),
+          });
+    return <Banner icon="wifi-off" message={message} />;
+  }
+  return (
+    isReceptionDown && (
+      <Banner icon="access-point-off" message={t('live.receptionDown')} />
+    )
+  );
+}

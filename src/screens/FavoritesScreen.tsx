@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../components/base/Button';
+import EmptyState from '../components/base/EmptyState';
+import Screen from '../components/base/Screen';
+import ScrollContent from '../components/base/ScrollContent';
+import TitleBar from '../components/base/TitleBar';
+import AddFavoriteSheet from '../components/favorites/AddFavoriteSheet';
+import FavoriteSection from '../components/favorites/FavoriteSection';
+import FavoritesOnlyPanel from '../components/favorites/FavoritesOnlyPanel';
+import { useHasFavorites } from '../stores/favoriteStore';
+import { useSettingsStore } from '../stores/settingsStore';
+import { FAVORITE_TYPES } from '../types/favorite';
+
+export default function FavoritesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasFavorites = useHasFavorites();
+  const favoritesOnly = useSettingsStore(state => state.favoritesOnly);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
+  return (
+    <Screen
+      header={
+        <TitleBar title={t('tabs.Favorites')}>
+          {hasFavorites && (
+            <Button
+              size="small"
+              icon="plus"
+              label={t('favorites.add')}
+              onPress={openSheet}
+            />
+          )}
+        </TitleBar>
+      }
+    >
+      <ScrollContent>
+        {(hasFavorites || favoritesOnly) && <FavoritesOnlyPanel />}
+        {hasFavorites ? (
+          FAVORITE_TYPES.map(type => <FavoriteSection key={type} type={type} />)
+        ) : (
+          <EmptyState
+            icon="star-outline"
+            title={t('favorites.emptyTitle')}
+            body={t('favorites.emptyBody')}
+            action={{
+              label: t('favorites.addPlace'),
+              icon: 'plus',
+              onPress: openSheet,
+            }}
+          />
+        )}
+      </ScrollContent>
+      {isSheetOpen && (
+        <AddFavoriteSheet onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}
