@@ -18,7 +18,7 @@ import { listGroupUnits } from '@torenwacht/common/unitTable';
 // These functions use number ranges and the bundled table, never the server's
 // unit index, which may hold an imported list of all provinces.
 
-const GRONINGEN_RANGES = /^04(0[0-2]|2[01])/;
+const GRONINGEN_PREFIX = '04';
 
 function indexGroups(groups: UnitGroup[]): UnitIndex {
   return createUnitIndex(groups.flatMap(listGroupUnits));
@@ -43,7 +43,7 @@ export function isUnitCapcode(capcode: string): boolean {
 export function isGroningenUnitCapcode(capcode: string): boolean {
   return (
     lifeboats.has(capcode) ||
-    (GRONINGEN_RANGES.test(capcode) &&
+    (capcode.startsWith(GRONINGEN_PREFIX) &&
       isUnitCapcode(capcode) &&
       !germanUnits.has(capcode))
   );
@@ -56,7 +56,11 @@ export function isProvincialMonitorCapcode(capcode: string): boolean {
 
 /** Whether `capcode` is tied to one region other than Groningen. */
 export function isOtherRegionCapcode(capcode: string): boolean {
-  return !capcode.startsWith('04') && !isGroupCapcode(capcode);
+  return (
+    !capcode.startsWith(GRONINGEN_PREFIX) &&
+    !isGroupCapcode(capcode) &&
+    !lifeboats.has(capcode)
+  );
 }
 
 /** `code` is a capcode or a vehicle number. */

@@ -28,29 +28,34 @@ interface DescriptionInput {
   isForBridgeKeeper: boolean;
 }
 
+const DISPATCH_WORDS = /\b(inzet|spoed|grip)/i;
+const BRIDGE_WARNING_WORDS = /ambu|spoed|passage|vrij ?houden|dicht/i;
+const OTHER_SERVICE_WORDS = /brandweer|\bbrw\b|politie|hulpdienst/i;
+/** A leading priority and talk group, and trailing vehicle numbers. */
+const CODE_PATTERN = /^(p(rio)? ?\d:? +)?(b[a-z]{2}-\d\d +)?|( \d{6})+$/gi;
+
 function findBridgeSubject({
   text,
   priorityCode,
 }: MessageLayout): Subject | null {
-  if (/brandweer|\bbrw\b|politie|hulpdienst/i.test(text)) {
+  if (OTHER_SERVICE_WORDS.test(text)) {
     return { incidentType: 'bridgeWarning', headline: OTHER_BRIDGE_HEADLINE };
   }
-  return priorityCode || /ambu|spoed|passage|vrij ?houden|dicht/i.test(text)
+  return priorityCode || BRIDGE_WARNING_WORDS.test(text)
     ? { incidentType: 'bridgeWarning', headline: AMBULANCE_BRIDGE_HEADLINE }
     : null;
 }
 
 /** Returns the class in the text, or else the one that the units imply. */
-function findSubject({
-  layout,
-  unitCodes,
-  isForBridgeKeeper,
-}: DescriptionInput): Subject | null {
+function findSubject(
+  { layout, unitCodes, isForBridgeKeeper }: DescriptionInput,
+  isNotice: boolean,
+): Subject | null {
   const { incidentClass, priorityCode } = layout;
   if (isForBridgeKeeper) {
     return findBridgeSubject(layout);
   }
-  if (incidentClass || parseMessageType(layout) === 'notice') {
+  if (incidentClass || isNotice) {
     return incidentClass;
   }
   if (unitCodes.some(isHelicopterCode)) {
@@ -67,7 +72,7 @@ function findSubject({
     : null;
 }
 
-/** Returns the words of an unknown class, or else the whole text. */
+/** Returns the words of an unknown class, or else the text without codes. */
 function extractUnknownSubject({ layout, location }: DescriptionInput): string {
   if (layout.isPoliceForm && location.place !== null) {
     return layout.text
@@ -75,19 +80,30 @@ function extractUnknownSubject({ layout, location }: DescriptionInput): string {
       .replaceAll('/', ', ')
       .toLowerCase();
   }
-  return (location.street && location.siteName) ?? layout.text;
+  return (
+    (location.street && location.siteName) ??
+    layout.text.replace(CODE_PATTERN, '')
+  );
+}
+
+function formatUnknownSubject(input: DescriptionInput): string {
+  const sentence = toSentenceCase(
+    extractUnknownSubject(input).replace(/\s+/g, ' ').trim(),
+  );
+  const { place } = input.location;
+  return place ? sentence.replace(place.toLowerCase(), place) : sentence;
 }
 
 export function describeMessage(input: DescriptionInput): Description {
   const { layout, location } = input;
-  const subject = findSubject(input);
+  const announcedType = parseMessageType(layout, location.street !== null);
+  const subject = findSubject(input, announcedType === 'notice');
   const isDispatch =
     subject !== null ||
     !layout.isFreeText ||
     location.street !== null ||
-    /\b(inzet|spoed|grip)/i.test(layout.text);
-  const messageType =
-    parseMessageType(layout) ?? (isDispatch ? 'dispatch' : 'notice');
+    DISPATCH_WORDS.test(layout.text);
+  const messageType = announcedType ?? (isDispatch ? 'dispatch' : 'notice');
   // The end of an unknown class cannot be told from the start of the site.
   const isSiteReliable =
     subject !== null || layout.isPoliceForm || input.isForBridgeKeeper;
@@ -95,7 +111,7 @@ export function describeMessage(input: DescriptionInput): Description {
     readableText:
       subject?.headline ??
       MESSAGE_TYPE_HEADLINES[messageType] ??
-      toSentenceCase(extractUnknownSubject(input).replace(/\s+/g, ' ').trim()),
+      formatUnknownSubject(input),
     incidentType: subject?.incidentType ?? 'other',
     messageType,
     siteName: isSiteReliable ? location.siteName : null,

@@ -46,15 +46,16 @@ const classIndex = createPhraseIndex([
 ]);
 
 /**
- * Returns the first class from `minIndex` on. A class in brackets or in a
- * scale ("Middel BR") counts only when there is no other.
+ * Returns the first class that starts from `minIndex` to `maxIndex`. A class in
+ * brackets or in a scale ("Middel BR") counts only when there is no other.
  */
 export function findClass(
   tokens: Token[],
   minIndex: number,
+  maxIndex: number,
 ): PhraseMatch<RefinableClass> | undefined {
   const matches = listPhrases(classIndex, tokens).filter(
-    ({ startIndex }) => startIndex >= minIndex,
+    ({ startIndex }) => startIndex >= minIndex && startIndex <= maxIndex,
   );
   const mainMatch = matches.find(
     ({ startIndex }) =>

@@ -89,9 +89,16 @@ export function parseLayout(text: string): MessageLayout {
     priorityMatch?.value.service === null &&
     priorityMatch.startIndex > 0;
 
+  // These forms need no class, so a class word in a site name must not count.
+  const hasOptionalClass =
+    isPoliceForm || priorityMatch?.value.service === 'ambulance';
+  const maxClassIndex = isPoliceForm
+    ? priorityEndIndex - 1
+    : skipDetails(tokens, priorityEndIndex);
   const classMatch = findClass(
-    isPoliceForm ? tokens.slice(0, priorityEndIndex) : tokens,
+    tokens,
     talkGroupIndex,
+    hasOptionalClass ? maxClassIndex : tokens.length,
   );
   const bodyIndex = isPoliceForm
     ? priorityEndIndex

@@ -45,7 +45,9 @@ export function parseIncident(
 
   const unmaskedLayout = parseLayout(text);
   const service = parseService(unmaskedLayout, capcodes, unitIndex);
-  const rawText = service === 'ambulance' ? maskPostcodeLetters(text) : text;
+  // Weak reception can hide that a message is an ambulance's.
+  const mayBeMedical = service === 'ambulance' || service === 'unknown';
+  const rawText = mayBeMedical ? maskPostcodeLetters(text) : text;
   const layout = rawText === text ? unmaskedLayout : parseLayout(rawText);
 
   const vehicleNumbers = parseVehicleNumbers(layout);

@@ -57,7 +57,12 @@ export function listPhrases<Value>(
   phraseIndex: PhraseIndex<Value>,
   tokens: Token[],
 ): PhraseMatch<Value>[] {
-  return tokens
-    .map((_token, index) => matchPhrase(phraseIndex, tokens, index))
-    .filter(match => match !== null);
+  const matches: PhraseMatch<Value>[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const match = matchPhrase(phraseIndex, tokens, index);
+    if (match) {
+      matches.push(match);
+    }
+  }
+  return matches;
 }

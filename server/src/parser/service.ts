@@ -31,7 +31,8 @@ function findFormService(layout: MessageLayout): Service | undefined {
   if (layout.talkGroup !== null) {
     return 'fire';
   }
-  return layout.isPoliceForm && layout.text.includes('/')
+  const isClassPath = layout.isPoliceForm && layout.text.includes('/');
+  return isClassPath && layout.incidentClass?.service !== 'fire'
     ? 'police'
     : undefined;
 }

@@ -10,15 +10,22 @@ export interface Token {
 }
 
 const TOKEN_PATTERN =
-  /\d+(?:[-,.]\d+)+|[BbNn]\.[Vv]\.|[\p{L}\d][\p{L}\p{M}\d]*/gu;
+  /\d+(?:[-,.]\d+)+|[BbNn]\.[Vv]\.|[\p{L}\d][\p{L}\p{M}\d]*(?:'[sS]\b)?/gu;
+const PLAIN_WORD_PATTERN = /^\w+$/;
 const BRACKET_PAIR_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
+
+function createKey(word: string): string {
+  return PLAIN_WORD_PATTERN.test(word)
+    ? word.toLowerCase()
+    : foldCharacters(word).replace("'", '');
+}
 
 export function splitTokens(text: string): Token[] {
   const unbracketedText = text.replace(BRACKET_PAIR_PATTERN, pair =>
     ' '.repeat(pair.length),
   );
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: word, index }) => ({
-    key: foldCharacters(word),
+    key: createKey(word),
     startOffset: index,
     endOffset: index + word.length,
     isBracketed: unbracketedText[index] === ' ',
@@ -41,8 +48,13 @@ export function getKey(tokens: Token[], index: number): string {
 
 /** Returns the part of `text` from the first of `tokens` to the last. */
 export function sliceText(text: string, tokens: Token[]): string {
+  const startOffset = tokens[0]?.startOffset ?? 0;
+  const hasLeadingApostrophe = text[startOffset - 1] === "'";
   return text
-    .slice(tokens[0]?.startOffset ?? 0, tokens.at(-1)?.endOffset ?? 0)
+    .slice(
+      hasLeadingApostrophe ? startOffset - 1 : startOffset,
+      tokens.at(-1)?.endOffset ?? 0,
+    )
     .replace(/\s+/g, ' ');
 }
 

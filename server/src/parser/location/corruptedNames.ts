@@ -1,6 +1,3 @@
-/** Shorter keys resemble too many names. */
-export const MIN_CORRUPTED_KEY_LENGTH = 6;
-
 /** Whether one substitution, insertion or deletion makes the keys equal. */
 function isWithinOneEdit(first: string, second: string): boolean {
   if (Math.abs(first.length - second.length) > 1) {

@@ -18,7 +18,7 @@ import {
   PLACE_ALIASES,
   PLACE_SUFFIXES,
 } from '../vocabulary/placeWords';
-import { isCorruptedName, MIN_CORRUPTED_KEY_LENGTH } from './corruptedNames';
+import { isCorruptedName } from './corruptedNames';
 import { groupByKey, readGazetteerFile } from './gazetteerFile';
 import { listStreetsInPlace } from './streetRegister';
 
@@ -42,6 +42,7 @@ export interface PlaceMention extends Namesakes {
   endIndex: number;
 }
 
+const MIN_CORRUPTED_KEY_LENGTH = 3;
 const CORRUPTED_NAME_TOKEN_COUNTS = [3, 2, 1];
 
 const EXTERNAL_PLACES: ExternalPlace[] = [
@@ -114,7 +115,7 @@ function applySuffix(
   { text, tokens }: MessageLayout,
   { value: namesakes, startIndex, endIndex }: PhraseMatch<Namesakes>,
 ): PlaceMention {
-  const bareMention = { ...namesakes, startIndex, endIndex };
+  const bareMention = { startIndex, endIndex, ...namesakes };
   const suffix = matchPhrase(
     suffixIndex,
     tokens,
@@ -153,7 +154,7 @@ export function listPlaceMentions(layout: MessageLayout): PlaceMention[] {
 /** Reads a cut-off or garbled name where the message's form has its place. */
 export function listCorruptedMentions(layout: MessageLayout): PlaceMention[] {
   const { tokens, bodyIndex, trailerIndex, isPoliceForm } = layout;
-  const hasSuffix = matchPhrase(suffixIndex, tokens, trailerIndex - 1) !== null;
+  const hasSuffix = /^g[nr]$/.test(getKey(tokens, trailerIndex - 1));
   const nameEndIndex = hasSuffix ? trailerIndex - 1 : trailerIndex;
   return CORRUPTED_NAME_TOKEN_COUNTS.flatMap(tokenCount => {
     const startIndex = isPoliceForm ? bodyIndex : nameEndIndex - tokenCount;

@@ -32,6 +32,10 @@ interface SelectionContext {
   mentions: PlaceMention[];
 }
 
+function countTokens({ startIndex, endIndex }: PlaceMention): number {
+  return endIndex - startIndex;
+}
+
 function isConfirmed({ candidates }: PlaceSelection): boolean {
   return candidates.some(candidate => candidate.isConfirmed);
 }
@@ -58,15 +62,16 @@ function isLocalNamesake(
   evidence: RegionEvidence,
 ): boolean {
   if (evidence.indicatesOtherRegion) {
-    return evidence.isNorthernForm && hasDistinctiveAddress(selection);
-  }
-  if (!evidence.isNorthernForm) {
-    return hasDistinctiveAddress(selection);
+    return evidence.indicatesGroningen
+      ? isConfirmed(selection)
+      : evidence.isNorthernForm && hasDistinctiveAddress(selection);
   }
   const hasNorthernNamesake = selection.mention.externalPlaces.some(
     ({ province }) => NORTHERN_PROVINCES.includes(province),
   );
-  return isConfirmed(selection) || !hasNorthernNamesake;
+  return hasNorthernNamesake
+    ? isConfirmed(selection)
+    : evidence.isNorthernForm || hasDistinctiveAddress(selection);
 }
 
 /** Whether a name of a place in the province does mean that place here. */
@@ -75,26 +80,32 @@ function isLocalPlace(
   { layout, evidence, mentions }: SelectionContext,
 ): boolean {
   const { mention } = selection;
-  const isPositioned = isInPlacePosition(layout, mention);
-  if (evidence.indicatesGroningen) {
-    return (
-      isPositioned ||
-      isConfirmed(selection) ||
-      (layout.isFreeText && !isOrdinaryWord(layout, mention))
-    );
+  const readsAsPlace = layout.isFreeText
+    ? !isOrdinaryWord(layout, mention)
+    : isInPlacePosition(layout, mention);
+  if (!readsAsPlace && !isConfirmed(selection)) {
+    return false;
+  }
+  if (evidence.indicatesGroningen && !evidence.indicatesOtherRegion) {
+    return true;
   }
   if (mention.externalPlaces.length > 0) {
     return isLocalNamesake(selection, evidence);
   }
-  if (!isPositioned) {
-    return isConfirmed(selection) && !evidence.indicatesOtherRegion;
+  if (
+    evidence.indicatesGroningen ||
+    evidence.isNorthernForm ||
+    isConfirmed(selection)
+  ) {
+    return true;
   }
-  const isDispatch = !layout.isFreeText || layout.incidentClass !== null;
   // Other regions can write the street last: "A1 Bergambacht Zuidbroek".
-  const mayBeStreetElsewhere =
-    !evidence.isNorthernForm &&
-    mentions.some(({ localPlaces }) => localPlaces.length === 0);
-  return isConfirmed(selection) || (isDispatch && !mayBeStreetElsewhere);
+  const namesOtherPlace = mentions.some(
+    other => other.localPlaces.length === 0 && !isOrdinaryWord(layout, other),
+  );
+  return (
+    !namesOtherPlace && !(layout.isFreeText && evidence.indicatesOtherRegion)
+  );
 }
 
 function evaluateMention(
@@ -119,6 +130,7 @@ function evaluateMention(
 /** A corrupted name counts only when the address confirms one reading of it. */
 function selectCorruptedPlace(
   context: SelectionContext,
+  minTokenCount: number,
 ): PlaceSelection | undefined {
   const { layout, evidence } = context;
   if (
@@ -128,6 +140,7 @@ function selectCorruptedPlace(
     return undefined;
   }
   const selections = listCorruptedMentions(layout)
+    .filter(mention => countTokens(mention) >= minTokenCount)
     .flatMap(mention => evaluateMention(mention, context))
     .filter(isConfirmed);
   const placeNames = new Set(
@@ -153,7 +166,13 @@ export function selectPlace(
   const positionedMentions = mentions.filter(mention =>
     isInPlacePosition(layout, mention),
   );
-  return positionedMentions.length > 0
-    ? selectBest(positionedMentions)
-    : (selectCorruptedPlace(context) ?? selectBest(mentions));
+  if (positionedMentions.length === 0) {
+    return selectCorruptedPlace(context, 1) ?? selectBest(mentions);
+  }
+  const selection = selectBest(positionedMentions);
+  // A bit error can leave the name of another place: "Gro~ingen", "Du Wilp".
+  return selection?.candidates.length === 0 && evidence.indicatesGroningen
+    ? (selectCorruptedPlace(context, countTokens(selection.mention) + 1) ??
+        selection)
+    : selection;
 }

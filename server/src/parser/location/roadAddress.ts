@@ -13,6 +13,7 @@ import {
 import { matchStreet } from './streetMatch';
 
 const ROAD_PATTERN = /^[an]\d{1,3}$/;
+const PROVINCIAL_ROAD_PATTERN = /^n\d{3}$/;
 const KILOMETER_PATTERN = /^\d{1,3}[,.]\d{1,3}$/;
 const CARRIAGEWAYS = new Map([
   ['li', 'links'],
@@ -23,15 +24,17 @@ const CARRIAGEWAYS = new Map([
 const MAX_MARKER_DISTANCE_METERS = 6000;
 
 /** A ward such as "A2" has no markers, carriageway or kilometre. */
-function findRoadIndex(tokens: Token[], hasKilometer: boolean): number {
-  return tokens.findIndex(
-    ({ key }, index) =>
+function findRoadIndex(tokens: Token[]): number {
+  return tokens.findIndex(({ key }, index) => {
+    const nextKey = getKey(tokens, index + 1);
+    return (
       ROAD_PATTERN.test(key) &&
-      (hasKilometer ||
-        key.startsWith('n') ||
-        isKnownRoad(key) ||
-        CARRIAGEWAYS.has(getKey(tokens, index + 1))),
-  );
+      (isKnownRoad(key) ||
+        PROVINCIAL_ROAD_PATTERN.test(key) ||
+        CARRIAGEWAYS.has(nextKey) ||
+        KILOMETER_PATTERN.test(nextKey))
+    );
+  });
 }
 
 function findMarkerPin(
@@ -63,7 +66,7 @@ export function parseRoadAddress(
   const kilometerIndex = tokens.findIndex(({ key }) =>
     KILOMETER_PATTERN.test(key),
   );
-  const roadIndex = findRoadIndex(tokens, kilometerIndex !== -1);
+  const roadIndex = findRoadIndex(tokens);
   // A registered street can end in a road number: "Rijksweg A7".
   if (
     roadIndex === -1 ||

@@ -83,7 +83,7 @@ function createUnregisteredMention(
 ): StreetMention {
   const nameIndex = layout.isFreeText
     ? findShortestNameIndex(tokens)
-    : findNameIndex(tokens);
+    : findNameIndex(layout.text, tokens);
   return {
     name: formatStreetName(layout.text, tokens.slice(nameIndex)),
     registeredStreet: null,

@@ -5,7 +5,7 @@ import {
   STREET_MODIFIERS,
   STREET_PART_SUFFIXES,
 } from '../vocabulary/addressWords';
-import { isCorruptedName, MIN_CORRUPTED_KEY_LENGTH } from './corruptedNames';
+import { isCorruptedName } from './corruptedNames';
 import { getDistanceMeters, interpolateCoordinates } from './geometry';
 import {
   createAbbreviatedKey,
@@ -17,6 +17,10 @@ import {
 } from './streetRegister';
 
 const MAX_PART_DISTANCE_METERS = 1000;
+/** Without its prefixes, "De Laan" or "A-kade" is too little to match on. */
+const MIN_ABBREVIATED_KEY_LENGTH = 5;
+/** Shorter stems differ by one letter too often: "Perkstraat", "Kerkstraat". */
+const MIN_CORRUPTED_STEM_LENGTH = 6;
 
 export interface StreetMatch {
   street: Street;
@@ -46,11 +50,12 @@ function selectOnlyStreet(streets: Street[], place: Place): Street | undefined {
 const findExactStreet: StreetLookup = (nameTokens, place) =>
   selectOnlyStreet(listStreetsByKey(joinKeys(nameTokens)), place);
 
-const findAbbreviatedStreet: StreetLookup = (nameTokens, place) =>
-  selectOnlyStreet(
-    listStreetsByAbbreviatedKey(createAbbreviatedKey(nameTokens)),
-    place,
-  );
+const findAbbreviatedStreet: StreetLookup = (nameTokens, place) => {
+  const key = createAbbreviatedKey(nameTokens);
+  return key.length < MIN_ABBREVIATED_KEY_LENGTH
+    ? undefined
+    : selectOnlyStreet(listStreetsByAbbreviatedKey(key), place);
+};
 
 /** Joins the register's "Hoofdstraat O" and "Hoofdstraat W" into one street. */
 const findSplitStreet: StreetLookup = (nameTokens, place) => {
@@ -77,9 +82,11 @@ const findSplitStreet: StreetLookup = (nameTokens, place) => {
 const findCorruptedStreet: StreetLookup = (nameTokens, place) => {
   const key = joinKeys(nameTokens);
   // A name that exists elsewhere is intact: here it is a street without addresses.
+  const isIntact =
+    listStreetsByAbbreviatedKey(createAbbreviatedKey(nameTokens)).length > 0;
   if (
-    key.length < MIN_CORRUPTED_KEY_LENGTH ||
-    listStreetsByKey(key).length > 0
+    isIntact ||
+    key.replace(STREET_ENDING, '').length < MIN_CORRUPTED_STEM_LENGTH
   ) {
     return undefined;
   }
@@ -114,6 +121,16 @@ function matchLongestSuffix(
 
 /** Matches a street of `place`, in full or abbreviated, at the end of `tokens`. */
 export function matchStreet(tokens: Token[], place: Place): StreetMatch | null {
+  const exactMatch = matchLongestSuffix(tokens, place, [findExactStreet]);
+  // The "A" in "Hoge der A Brugstraat" ends a street and is not an initial.
+  const remainingTokens = tokens.slice(0, exactMatch?.startIndex);
+  if (
+    exactMatch &&
+    (remainingTokens.length === 0 ||
+      matchLongestSuffix(remainingTokens, place, [findExactStreet]))
+  ) {
+    return exactMatch;
+  }
   return matchLongestSuffix(tokens, place, [
     findExactStreet,
     findAbbreviatedStreet,

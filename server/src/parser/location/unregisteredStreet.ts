@@ -6,6 +6,7 @@ import {
   STREET_ENDING,
   STREET_MODIFIERS,
   STREET_PART_SUFFIXES,
+  STREET_TYPES,
 } from '../vocabulary/addressWords';
 import { isNamePrefix, listStreetsByKey } from './streetRegister';
 
@@ -29,13 +30,23 @@ export function hasStreetEnding(tokens: Token[]): boolean {
 /** Returns where the street name at the end of a sentence starts. */
 export function findShortestNameIndex(tokens: Token[]): number {
   const index = findMainWordIndex(tokens);
-  return STREET_MODIFIERS.has(getKey(tokens, index - 1)) ? index - 1 : index;
+  const needsPreviousWord =
+    STREET_MODIFIERS.has(getKey(tokens, index - 1)) ||
+    STREET_TYPES.includes(getKey(tokens, index));
+  return needsPreviousWord && index > 0 ? index - 1 : index;
+}
+
+function continuesName(text: string, token: Token | undefined): boolean {
+  return (
+    token !== undefined &&
+    (isNamePrefix(token.key) || text[token.endOffset] === '-')
+  );
 }
 
 /** Returns where the street name starts in tokens of the form "[site] street". */
-export function findNameIndex(tokens: Token[]): number {
+export function findNameIndex(text: string, tokens: Token[]): number {
   let index = findShortestNameIndex(tokens);
-  while (isNamePrefix(getKey(tokens, index - 1))) {
+  while (continuesName(text, tokens[index - 1])) {
     index--;
   }
   // One remaining word is more often a first name than a site.

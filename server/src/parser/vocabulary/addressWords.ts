@@ -1,8 +1,9 @@
 import { createWordSet } from './keywords';
 
 /** Endings that a site's name rarely has. */
-export const STREET_ENDING =
-  /(straat|weg|laan|pad|dijk|singel|kade|plein|steeg|dreef|gracht)$/;
+export const STREET_TYPES =
+  'straat weg laan pad dijk singel kade plein steeg dreef gracht'.split(' ');
+export const STREET_ENDING = new RegExp(`(?<=.)(${STREET_TYPES.join('|')})$`);
 
 /** Written in lower case inside a name. */
 export const PARTICLES = createWordSet(

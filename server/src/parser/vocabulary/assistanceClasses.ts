@@ -68,7 +68,11 @@ export const ASSISTANCE_CLASSES: ClassTable = {
       'Dienstverlening',
       TASK_REFINEMENTS,
     ],
-    ['hv|hv overig|hulpverlening', 'Hulpverlening', TASK_REFINEMENTS],
+    [
+      'hv|hv overig|hulpverlening',
+      'Hulpverlening',
+      [...TASK_REFINEMENTS, ...SUBSTANCE_REFINEMENTS],
+    ],
     ['tilassistentie', 'Tilhulp voor ambulance'],
     ['afhijsen', 'Patiënt naar beneden takelen'],
     ['buitensluiting', 'Bewoner buitengesloten'],
