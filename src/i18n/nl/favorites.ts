@@ -15,7 +15,7 @@ export default {
     removed: '{{name}} verwijderd',
     undo: 'Ongedaan maken',
     only: 'Alleen favorieten meldingen',
-    onlyOff: 'Nu krijg je alarm voor de hele provincie',
+    onlyOff: 'Je volgt nu de hele provincie',
     onlyCount_zero: 'Afgelopen week waren die er niet',
     onlyCount_one: 'Afgelopen week was dat er {{count}}',
     onlyCount_other: 'Afgelopen week waren dat er {{count}}',

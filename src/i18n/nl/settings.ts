@@ -97,7 +97,7 @@ export default {
     },
     quietHours: 'Nachtrust',
     quietHoursSwitch: 'Stille uren',
-    quietHoursNote: 'Meldingen komen binnen zonder geluid',
+    quietHoursNote: 'Meldingen maken geen geluid',
     start: 'Van',
     end: 'Tot',
     earlier: '{{label}}: half uur eerder',
@@ -112,7 +112,7 @@ export default {
     excludableTypes: {
       automaticAlarm: {
         title: 'Automatische alarmen',
-        description: 'Brand- en rookmelders, vaak loos alarm',
+        description: 'Brandmelders, vaak loos alarm',
       },
       lift: {
         title: 'Liftopsluitingen',
