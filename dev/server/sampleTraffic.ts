@@ -7,7 +7,7 @@ import { LIVE_SAMPLES, SAMPLE_HISTORY } from '../samples/sampleMessages';
 const HISTORY_DURATION_MS = 2 * DAY_MS;
 
 /** The national test call: it shows that reception works, and is no incident. */
-const TEST_CALL = { capcodes: ['1180000'], text: 'TESTOPROEP MOB' };
+export const TEST_CALL = { capcodes: ['1180000'], text: 'TESTOPROEP MOB' };
 
 export function listHistoryMessages(now: Date): ReceiverLineFields[] {
   return SAMPLE_HISTORY.map(({ ageMinutes, capcodes, text }) => ({

@@ -4,6 +4,7 @@ import { createNetworkMonitor } from '../../../src/services/adapters/networkMoni
 import { createServerAdProvider } from '../../../src/services/adProvider';
 import { createApiClient } from '../../../src/services/apiClient';
 import type { AppDependencies } from '../../../src/services/dependencies';
+import { audibilitySetting } from '../systemSettings';
 import { createAudioTonePlayer } from './audioTonePlayer';
 import CssGradientView from './CssGradientView';
 import { createPreviewPushGateway } from './previewPushGateway';
@@ -16,7 +17,7 @@ export function createPreviewDependencies(): AppDependencies {
     adProvider: createServerAdProvider(httpClient),
     pushGateway: createPreviewPushGateway(),
     notificationSettings: {
-      getAlarmAudibility: async () => 'bypassesDoNotDisturb',
+      getAlarmAudibility: async () => audibilitySetting.readValue(),
       openAppSettings: async () => reportDeviceCall('System settings: app'),
       openToneSettings: async tone =>
         reportDeviceCall(`System settings: tone ${tone}`),

@@ -2,7 +2,7 @@ import { pushDataSchema, type PushMessage } from '@torenwacht/common/pushData';
 import * as v from 'valibot';
 import type { PushGateway } from '../../../src/services/pushGateway';
 import type { Unsubscribe } from '../../../src/types/unsubscribe';
-import { PERMISSION_STORAGE_KEY, readPermission } from '../protocol';
+import { audibilitySetting, permissionSetting } from '../systemSettings';
 import { createAudioTonePlayer } from './audioTonePlayer';
 import { reportDeviceCall } from './reportDeviceCall';
 import { showNotification, showPermissionPrompt } from './systemUi';
@@ -34,14 +34,17 @@ export function createPreviewPushGateway(): PushGateway {
   const openListeners = new Set<MessageListener>();
 
   new EventSource(`/push/${pushToken}`).onmessage = event => {
-    if (readPermission() !== 'granted') {
+    if (permissionSetting.readValue() !== 'granted') {
       return;
     }
     const message = v.parse(pushDataSchema, JSON.parse(event.data));
     showNotification(message, () =>
       openListeners.forEach(listener => listener(message)),
     );
-    if (message.tone !== 'silent') {
+    if (
+      message.tone !== 'silent' &&
+      audibilitySetting.readValue() !== 'muted'
+    ) {
       // Browsers refuse playback until the user has interacted with the page.
       tonePlayer
         .playTone(message.tone)
@@ -52,15 +55,12 @@ export function createPreviewPushGateway(): PushGateway {
 
   return {
     platform: 'android',
-    getPermission: async () => readPermission(),
+    getPermission: async () => permissionSetting.readValue(),
     async requestPermission() {
-      if (readPermission() === 'undetermined') {
-        localStorage.setItem(
-          PERMISSION_STORAGE_KEY,
-          await showPermissionPrompt(),
-        );
+      if (permissionSetting.readValue() === 'undetermined') {
+        permissionSetting.writeValue(await showPermissionPrompt());
       }
-      return readPermission();
+      return permissionSetting.readValue();
     },
     register: async () => pushToken,
     onTokenChange: () => () => {},

@@ -3,35 +3,46 @@ import { STORAGE_NAME } from '../../../src/stores/persistence';
 import { getElement } from '../getElement';
 import {
   DEVICE_CALL_CHANNEL,
-  PERMISSION_STORAGE_KEY,
-  readPermission,
   type Dataset,
   type PanelState,
 } from '../protocol';
+import {
+  audibilitySetting,
+  permissionSetting,
+  type SystemSetting,
+} from '../systemSettings';
 
 const DATASET_STORAGE_KEY = 'preview.datasetId';
 
 const appFrame = getElement<HTMLIFrameElement>('#app');
 const apiModeSelect = getElement<HTMLSelectElement>('#api-mode');
-const permissionSelect = getElement<HTMLSelectElement>('#permission');
 const colorSchemeSelect = getElement<HTMLSelectElement>('#color-scheme');
 
 function launchApp(): void {
   appFrame.src = '/app';
-  permissionSelect.value = readPermission();
 }
 
 function reinstallApp(dataset: Dataset): void {
   indexedDB.deleteDatabase(STORAGE_NAME);
-  localStorage.removeItem(PERMISSION_STORAGE_KEY);
+  permissionSetting.writeValue('undetermined');
   localStorage.setItem(DATASET_STORAGE_KEY, dataset.id);
+  // A page gets no storage event for its own writes.
+  window.dispatchEvent(new Event('storage'));
   launchApp();
 }
 
-function changePermission(): void {
-  localStorage.setItem(PERMISSION_STORAGE_KEY, permissionSelect.value);
-  // On a phone the app resumes when the user returns from the system settings.
-  appFrame.contentDocument?.dispatchEvent(new Event('visibilitychange'));
+function bindSetting(selector: string, setting: SystemSetting<string>): void {
+  const select = getElement<HTMLSelectElement>(selector);
+  const displayValue = (): void => {
+    select.value = setting.readValue();
+  };
+  displayValue();
+  window.addEventListener('storage', displayValue);
+  select.onchange = () => {
+    setting.writeValue(select.value);
+    // On a phone the app resumes when the user leaves the system settings.
+    appFrame.contentDocument?.dispatchEvent(new Event('visibilitychange'));
+  };
 }
 
 function listDeviceCall(description: string): void {
@@ -61,10 +72,8 @@ async function startPanel(): Promise<void> {
   colorSchemeSelect.onchange = () => {
     appFrame.style.colorScheme = colorSchemeSelect.value;
   };
-  permissionSelect.onchange = changePermission;
-  window.onstorage = () => {
-    permissionSelect.value = readPermission();
-  };
+  bindSetting('#permission', permissionSetting);
+  bindSetting('#audibility', audibilitySetting);
   new BroadcastChannel(DEVICE_CALL_CHANNEL).onmessage = event =>
     listDeviceCall(event.data);
 

@@ -37,6 +37,14 @@
         </select>
       </label>
       <label>
+        Alarm sound
+        <select id="audibility">
+          <option value="bypassesDoNotDisturb">Always</option>
+          <option value="blockedByDoNotDisturb">Not in DND</option>
+          <option value="muted">Muted</option>
+        </select>
+      </label>
+      <label>
         Appearance
         <select id="color-scheme">
           <option value="light dark">System</option>

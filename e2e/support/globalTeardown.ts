@@ -1,0 +1,3 @@
+export default async function stopSharedMetroServer() {
+  await globalThis.metroServer.close();
+}
