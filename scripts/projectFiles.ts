@@ -12,15 +12,12 @@ export function readProjectText(...segments: string[]): string {
   return readFileSync(resolveProjectPath(...segments), 'utf8');
 }
 
-/** Lists the files below `directory` that end in `extension`, relative to the repository root. */
-export function listProjectFiles(
-  directory: string,
-  extension: string,
-): string[] {
+/** Lists the files below `directory` that end in `suffix`, relative to the repository root. */
+export function listProjectFiles(directory: string, suffix: string): string[] {
   return readdirSync(resolveProjectPath(directory), {
     encoding: 'utf8',
     recursive: true,
   })
-    .filter(fileName => fileName.endsWith(extension))
+    .filter(fileName => fileName.endsWith(suffix))
     .map(fileName => path.join(directory, fileName));
 }
