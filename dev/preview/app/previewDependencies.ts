@@ -7,7 +7,7 @@ import type { AppDependencies } from '../../../src/services/dependencies';
 import { audibilitySetting } from '../systemSettings';
 import { createAudioTonePlayer } from './audioTonePlayer';
 import CssGradientView from './CssGradientView';
-import { createPreviewPushGateway } from './previewPushGateway';
+import { PreviewPushGateway } from './PreviewPushGateway';
 import { reportDeviceCall } from './reportDeviceCall';
 
 export function createPreviewDependencies(): AppDependencies {
@@ -15,7 +15,7 @@ export function createPreviewDependencies(): AppDependencies {
   return {
     apiClient: createApiClient(httpClient),
     adProvider: createServerAdProvider(httpClient),
-    pushGateway: createPreviewPushGateway(),
+    pushGateway: new PreviewPushGateway(),
     notificationSettings: {
       getAlarmAudibility: async () => audibilitySetting.readValue(),
       openAppSettings: async () => reportDeviceCall('System settings: app'),
