@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getUnitIcon } from '../../data/icons';
 import { SERVICE_COLORS } from '../../theme/colors';
 import { layout } from '../../theme/layout';
+import { joinParts } from '../../utils/describeIncident';
 import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';
 import Row from '../base/Row';
@@ -28,7 +29,7 @@ export default function UnitRow({
   return (
     <Row
       title={unit.unitName}
-      description={unit.station}
+      description={joinParts([unit.station, unit.vehicleType], ' · ')}
       leading={
         <IconTile
           icon={getUnitIcon(unit)}
