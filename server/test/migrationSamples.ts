@@ -92,4 +92,5 @@ export const SAMPLE_ROWS_BY_MIGRATION: Record<
       last_reported_at: TIME,
     },
   },
+  '006_searchGrams': {},
 };

@@ -7,12 +7,15 @@ import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
 } from 'fastify';
+import { constants } from 'node:zlib';
 import type { Config } from '../config';
 import { handleError, handleUnknownRoute } from './errors';
 import { OPEN_API_OPTIONS } from './openApi';
 import { compileSerializer, compileValidator } from './typeProvider';
 
 const MAX_BODY_BYTES = 128 * 1024;
+/** Compressing a poll with a few incidents takes longer than answering it. */
+const MIN_COMPRESSED_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const STARTUP_TIMEOUT_MS = MINUTE_MS;
 const RATE_LIMIT_ADDRESS_COUNT = 50_000;
@@ -41,6 +44,8 @@ export async function createHttpServer(
   await server.register(swagger, OPEN_API_OPTIONS);
   await server.register(compress, {
     encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
     globalDecompression: false,
   });
   await server.register(rateLimit, {

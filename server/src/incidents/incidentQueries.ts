@@ -5,6 +5,7 @@ import type { Database } from '../database/database';
 import { splitIntoChunks } from '../splitIntoChunks';
 import { EVENT_WINDOW_MS } from './events';
 import { toIncident, type IncidentRow } from './incidentRow';
+import { buildSearchCondition } from './searchCondition';
 
 /** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
 const INSERT_ROW_COUNT = 500;
@@ -17,10 +18,6 @@ export interface IncidentFilter {
   /** Normalized words that must all occur. */
   searchTerms?: string[];
   limit: number;
-}
-
-function escapeLikePattern(text: string): string {
-  return text.replace(/[\\%_]/g, '\\$&');
 }
 
 /** Lists the matching incidents, the newest `receivedAt` first. */
@@ -36,7 +33,7 @@ export async function listIncidents(
     query = query.where('eventId', '=', eventId);
   }
   for (const term of searchTerms) {
-    query = query.where('searchText', 'like', `%${escapeLikePattern(term)}%`);
+    query = query.where(buildSearchCondition(term));
   }
   const rows = await query.orderBy('receivedAt', 'desc').limit(limit).execute();
   return rows.map(toIncident);

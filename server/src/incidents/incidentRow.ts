@@ -3,6 +3,7 @@ import { buildSearchText } from '@torenwacht/common/search';
 import { normalizeText } from '@torenwacht/common/text';
 import type { MessageSource, PagerMessage } from '../ingest/pagerMessage';
 import { getLocationKey } from './events';
+import { listEncodedGrams } from './searchGrams';
 
 export interface ParsedMessage {
   incident: Incident;
@@ -27,6 +28,7 @@ export interface IncidentRow extends IncidentColumns {
   /** Only rows with the same `locationKey` form an event. */
   locationKey: string | null;
   searchText: string;
+  searchGrams: number[];
 }
 
 /** The only row of its table. Every writer of incidents locks it first. */
@@ -41,6 +43,7 @@ export function toIncidentRow({
   incident,
   message,
 }: ParsedMessage): IncidentRow {
+  const searchText = buildSearchText(incident);
   return {
     ...incident,
     receivedAt: new Date(incident.receivedAt),
@@ -49,7 +52,8 @@ export function toIncidentRow({
     frame: message.frame,
     textKey: normalizeText(incident.rawText),
     locationKey: getLocationKey(incident),
-    searchText: buildSearchText(incident),
+    searchText,
+    searchGrams: listEncodedGrams(searchText),
   };
 }
 

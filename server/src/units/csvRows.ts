@@ -20,7 +20,7 @@ function normalizeCell(cell: string): string {
     .replace(/^"(.*)"\s*$/, '$1')
     .replace(/[\s\p{Cc}\p{Cf}]+/gu, ' ')
     .trim()
-    .normalize();
+    .normalize('NFKC');
 }
 
 /** Parses `text` into its non-empty rows. */

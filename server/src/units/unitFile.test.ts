@@ -46,6 +46,7 @@ it.each([
   [`${ROW}${'x'.repeat(200)}`, 'line 1: a cell has more than 200 characters'],
   [`${ROW}\n0501002,BRW,Drenthe,"Assen,TS`, 'Quote Not Closed'],
   ['capcode,discipline,station\n', 'must have one column "description"'],
+  ['0501001;BRW;Drenthe;TS;', 'description column is filled in only 0 of 1'],
   [HEADER, 'no rows below its header'],
   ['', 'no row has the columns'],
 ])('refuses %j with "%s"', (text, expectedMessage) => {

@@ -17,6 +17,13 @@ export function parseUnitFile(text: string): UnitImport {
   if (entries.length === 0) {
     throw new Error('the file has no rows below its header');
   }
+  // In a list without a header, this is the only sign of a missing column.
+  const namedCount = entries.filter(({ description }) => description).length;
+  if (namedCount < entries.length / 2) {
+    throw new Error(
+      `the description column is filled in only ${namedCount} of ${entries.length} rows`,
+    );
+  }
   const unitsByCapcode = new Map<string, ImportedUnit>();
   const skippedCounts = { bundled: 0, repeated: 0, unnamed: 0 };
   for (const entry of entries) {
