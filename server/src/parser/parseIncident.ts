@@ -59,6 +59,12 @@ export function parseIncident(
     return null;
   }
 
+  const description = describeMessage({
+    layout,
+    location,
+    unitCodes: [...capcodes, ...vehicleNumbers],
+    isForBridgeKeeper: bridges.length > 0,
+  });
   const dispatchedAt = message.dispatchedAt.toISOString();
   const id = createIncidentId(rawText, dispatchedAt, capcodes);
   return {
@@ -70,13 +76,17 @@ export function parseIncident(
     priority: layout.priorityCode?.priority ?? null,
     escalationLevel: parseEscalationLevel(layout.tokens),
     gripLevel: parseGripLevel(layout.tokens),
-    ...location,
-    ...describeMessage({
-      layout,
-      location,
-      unitCodes: [...capcodes, ...vehicleNumbers],
-      isForBridgeKeeper: bridges.length > 0,
-    }),
+    readableText: description.readableText,
+    incidentType: description.incidentType,
+    messageType: description.messageType,
+    siteName: description.siteName,
+    place: location.place,
+    municipality: location.municipality,
+    street: location.street,
+    isOutsideProvince: location.isOutsideProvince,
+    lat: location.lat,
+    lon: location.lon,
+    locationPrecision: location.locationPrecision,
     capcodes,
     vehicleNumbers,
     eventId: id,

@@ -18,6 +18,7 @@ describe('findPriorityCode', () => {
     ['Ongeval/Wegvervoer/Letsel prio 2', 2],
     ['Tweede alarmering: A1', 1],
     ['(DIA: ja) A2', 2],
+    ['k4 P 1 BNN-01', 1],
   ])('maps %s to priority %d', (code, priority) => {
     expect(
       findPriorityCode(splitTokens(`${code} Hereweg Groningen`))?.value

@@ -4,8 +4,11 @@ import {
   listPhrases,
   type PhraseMatch,
 } from './phraseIndex';
-import type { Token } from './tokens';
-import { PRIORITY_PREFIX_WORDS } from './vocabulary/keywords';
+import { getKey, type Token } from './tokens';
+import {
+  NORTHERN_TALK_GROUP,
+  PRIORITY_PREFIX_WORDS,
+} from './vocabulary/keywords';
 
 export interface PriorityCode {
   priority: Priority;
@@ -25,7 +28,10 @@ const priorityIndex = createPhraseIndex<PriorityCode>([
   ['prio 3|prio 4|prio 5', { priority: 3, service: null }],
 ]);
 
-/** Only "Prio" counts in mid-text, where "A1" is a road and "P2" a car park. */
+/**
+ * In mid-text "A1" is a road and "P2" a car park, so there only "Prio" and a
+ * code before the talk group count.
+ */
 export function findPriorityCode(
   tokens: Token[],
 ): PhraseMatch<PriorityCode> | undefined {
@@ -33,7 +39,9 @@ export function findPriorityCode(
     ({ key, isBracketed }) => !isBracketed && !PRIORITY_PREFIX_WORDS.has(key),
   );
   return listPhrases(priorityIndex, tokens).find(
-    ({ startIndex, value }) =>
-      startIndex === firstIndex || value.service === null,
+    ({ startIndex, endIndex, value }) =>
+      startIndex === firstIndex ||
+      value.service === null ||
+      getKey(tokens, endIndex) === NORTHERN_TALK_GROUP,
   );
 }

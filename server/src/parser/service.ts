@@ -25,11 +25,11 @@ function matchService(
 
 /** Returns the service of a form that no other service uses. */
 function findFormService(layout: MessageLayout): Service | undefined {
-  if (layout.priorityCode?.service === 'ambulance') {
-    return 'ambulance';
-  }
   if (layout.talkGroup !== null) {
     return 'fire';
+  }
+  if (layout.priorityCode?.service === 'ambulance') {
+    return 'ambulance';
   }
   const isClassPath = layout.isPoliceForm && layout.text.includes('/');
   return isClassPath && layout.incidentClass?.service !== 'fire'

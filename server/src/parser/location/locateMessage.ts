@@ -8,12 +8,13 @@ import {
   parseAddress,
   parseAdjacentAddress,
   type PlaceCandidate,
+  type PlaceSelection,
 } from './placeCandidates';
 import type { PlaceMention } from './placeMentions';
-import { selectPlace, type PlaceSelection } from './placeSelection';
+import { selectPlace } from './placeSelection';
 import { findPostcodeArea } from './postcodeAreas';
 import type { RegionEvidence } from './regionEvidence';
-import { createPin, type Address } from './streetAddress';
+import { createPin, NO_ADDRESS, type Address } from './streetAddress';
 import { hasStreetEnding } from './unregisteredStreet';
 
 export type MessageLocation = Pick<
@@ -35,7 +36,6 @@ interface LocationInput {
   capcodes: string[];
 }
 
-const NO_ADDRESS: Address = { street: null, siteName: null, pin: null };
 const ADJACENT_AREAS = [...NORTHERN_PROVINCES, GERMANY];
 
 const placesByName = new Map(PLACES.map(place => [place.name, place]));

@@ -4,7 +4,8 @@ import type { Token } from '../tokens';
 import type { PlaceMention } from './placeMentions';
 import { findPostcodeArea } from './postcodeAreas';
 import { parseRoadAddress } from './roadAddress';
-import { parseStreetAddress, type Address } from './streetAddress';
+import { NO_ADDRESS, parseStreetAddress, type Address } from './streetAddress';
+import { hasStreetEnding } from './unregisteredStreet';
 
 /** One place in the province that a mention can mean, with the address there. */
 export interface PlaceCandidate {
@@ -12,6 +13,16 @@ export interface PlaceCandidate {
   address: Address;
   /** Whether the street, the road position or the postcode lies in `place`. */
   isConfirmed: boolean;
+}
+
+export interface PlaceSelection {
+  mention: PlaceMention;
+  /** Empty when the mention means a place outside the province. */
+  candidates: PlaceCandidate[];
+}
+
+export function isConfirmed({ candidates }: PlaceSelection): boolean {
+  return candidates.some(candidate => candidate.isConfirmed);
 }
 
 /** Whether the mention stands where the message's form has its place. */
@@ -47,18 +58,18 @@ export function parseAdjacentAddress(
   if (layout.isPoliceForm && isInPlacePosition(layout, mention)) {
     return parseAddress(layout, followingTokens, place);
   }
-  const precedingAddress = parseAddress(
-    layout,
-    tokens.slice(bodyIndex, mention.startIndex),
-    place,
-  );
+  const precedingTokens = tokens.slice(bodyIndex, mention.startIndex);
+  const precedingAddress = parseAddress(layout, precedingTokens, place);
   if (precedingAddress.pin || isInPlacePosition(layout, mention)) {
     return precedingAddress;
   }
   const followingAddress = parseAddress(layout, followingTokens, place);
-  return followingAddress.pin || precedingAddress.street === null
-    ? followingAddress
-    : precedingAddress;
+  if (followingAddress.pin || hasStreetEnding(followingTokens)) {
+    return followingAddress;
+  }
+  return layout.isFreeText || hasStreetEnding(precedingTokens)
+    ? precedingAddress
+    : NO_ADDRESS;
 }
 
 /** Lists the confirmed candidates, or all when the address confirms none. */
@@ -68,13 +79,11 @@ export function listPlaceCandidates(
 ): PlaceCandidate[] {
   const candidates = mention.localPlaces.map(place => {
     const address = parseAdjacentAddress(layout, mention, place);
-    const isConfirmed =
-      address.pin !== null ||
-      findPostcodeArea(layout.tokens, place) !== undefined;
-    return { place, address, isConfirmed };
+    const point = address.pin ?? findPostcodeArea(layout.tokens, place);
+    return { place, address, isConfirmed: point !== undefined };
   });
   const confirmedCandidates = candidates.filter(
-    ({ isConfirmed }) => isConfirmed,
+    candidate => candidate.isConfirmed,
   );
   return confirmedCandidates.length > 0 ? confirmedCandidates : candidates;
 }

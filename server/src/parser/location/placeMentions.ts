@@ -146,9 +146,12 @@ export function startsWithPlaceName(text: string): boolean {
 
 /** Lists every place name in the message, also those in street and site names. */
 export function listPlaceMentions(layout: MessageLayout): PlaceMention[] {
-  return listPhrases(placeIndex, layout.tokens).map(match =>
-    applySuffix(layout, match),
+  const matches = listPhrases(placeIndex, layout.tokens);
+  // "Ten Boer" does not also mention the Frisian village Boer.
+  const outermostMatches = matches.filter(
+    ({ endIndex }, index) => endIndex > (matches[index - 1]?.endIndex ?? 0),
   );
+  return outermostMatches.map(match => applySuffix(layout, match));
 }
 
 /** Reads a cut-off or garbled name where the message's form has its place. */
@@ -163,7 +166,7 @@ export function listCorruptedMentions(layout: MessageLayout): PlaceMention[] {
     if (startIndex < bodyIndex || key.length < MIN_CORRUPTED_KEY_LENGTH) {
       return [];
     }
-    return placeKeys
+    return [...localPlacesByKey.keys()]
       .filter(placeKey => isCorruptedName(key, placeKey))
       .map(placeKey =>
         applySuffix(layout, {

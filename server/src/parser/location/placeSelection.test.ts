@@ -17,6 +17,8 @@ describe('place', () => {
     [`${POLICE} Ter Apelkanaal Onbekendpad`, 'Ter Apelkanaal'],
     ['A1 Rijksstraatweg Haren Groningen 9752AH', 'Haren'],
     ['A1 Groningen Herestraat', 'Groningen'],
+    ['A1 Ten Boer', 'Ten Boer'],
+    [`${FIRE} Onbekendpad Bedum graag met spoed 011631`, 'Bedum'],
     ['A1 AMBU 17992 Zoutweg Veendam VEENDM bon 34806', 'Veendam'],
     ['Onderzoek aan de Hereweg in Groningen. Info volgt.', 'Groningen'],
   ])('of "%s" is %s', (text, place) => {
@@ -93,6 +95,7 @@ describe('namesakes in other provinces', () => {
     ['P 1 BNH-01 BR woning Groningenlaan Haarlem', []],
     ['A2 Ambu 07123 Spijk Rit 68355', ['0920123']],
     ['A2 Den Ham', []],
+    ['A1 Zuidbroek Kerkstraat BERGAB : 16153', ['1523999']],
     ['A1 12148 Rit 33601 Bergambacht Zuidbroek', ['0126999']],
     ['A1 Zuidbroek BERGAB : 16153', ['1523999']],
     ["Ongeval Letsel N9 Re 't Zand", []],

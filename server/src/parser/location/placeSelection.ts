@@ -1,13 +1,14 @@
 import type { MessageLayout } from '../messageLayout';
-import { createNameKey, joinKeys } from '../tokens';
 import {
-  NORTHERN_PROVINCES,
-  ORDINARY_WORD_PLACES,
-} from '../vocabulary/placeWords';
+  isLocalPlace,
+  isOrdinaryWord,
+  type SelectionContext,
+} from './localPlaceRules';
 import {
+  isConfirmed,
   isInPlacePosition,
   listPlaceCandidates,
-  type PlaceCandidate,
+  type PlaceSelection,
 } from './placeCandidates';
 import {
   listCorruptedMentions,
@@ -15,97 +16,9 @@ import {
   type PlaceMention,
 } from './placeMentions';
 import type { RegionEvidence } from './regionEvidence';
-import { listStreetsByKey } from './streetRegister';
-
-/** A street name in this many of Groningen's places occurs all over the country. */
-const COMMON_STREET_PLACE_COUNT = 4;
-
-export interface PlaceSelection {
-  mention: PlaceMention;
-  /** Empty when the mention means a place outside the province. */
-  candidates: PlaceCandidate[];
-}
-
-interface SelectionContext {
-  layout: MessageLayout;
-  evidence: RegionEvidence;
-  mentions: PlaceMention[];
-}
 
 function countTokens({ startIndex, endIndex }: PlaceMention): number {
   return endIndex - startIndex;
-}
-
-function isConfirmed({ candidates }: PlaceSelection): boolean {
-  return candidates.some(candidate => candidate.isConfirmed);
-}
-
-function hasDistinctiveAddress({ candidates }: PlaceSelection): boolean {
-  return candidates.some(
-    candidate =>
-      candidate.isConfirmed &&
-      listStreetsByKey(createNameKey(candidate.address.street ?? '')).length <
-        COMMON_STREET_PLACE_COUNT,
-  );
-}
-
-function isOrdinaryWord(
-  { tokens }: MessageLayout,
-  { startIndex, endIndex }: PlaceMention,
-): boolean {
-  return ORDINARY_WORD_PLACES.has(joinKeys(tokens.slice(startIndex, endIndex)));
-}
-
-/** Decides for a name such as "Winsum", which another province has too. */
-function isLocalNamesake(
-  selection: PlaceSelection,
-  evidence: RegionEvidence,
-): boolean {
-  if (evidence.indicatesOtherRegion) {
-    return evidence.indicatesGroningen
-      ? isConfirmed(selection)
-      : evidence.isNorthernForm && hasDistinctiveAddress(selection);
-  }
-  const hasNorthernNamesake = selection.mention.externalPlaces.some(
-    ({ province }) => NORTHERN_PROVINCES.includes(province),
-  );
-  return hasNorthernNamesake
-    ? isConfirmed(selection)
-    : evidence.isNorthernForm || hasDistinctiveAddress(selection);
-}
-
-/** Whether a name of a place in the province does mean that place here. */
-function isLocalPlace(
-  selection: PlaceSelection,
-  { layout, evidence, mentions }: SelectionContext,
-): boolean {
-  const { mention } = selection;
-  const readsAsPlace = layout.isFreeText
-    ? !isOrdinaryWord(layout, mention)
-    : isInPlacePosition(layout, mention);
-  if (!readsAsPlace && !isConfirmed(selection)) {
-    return false;
-  }
-  if (evidence.indicatesGroningen && !evidence.indicatesOtherRegion) {
-    return true;
-  }
-  if (mention.externalPlaces.length > 0) {
-    return isLocalNamesake(selection, evidence);
-  }
-  if (
-    evidence.indicatesGroningen ||
-    evidence.isNorthernForm ||
-    isConfirmed(selection)
-  ) {
-    return true;
-  }
-  // Other regions can write the street last: "A1 Bergambacht Zuidbroek".
-  const namesOtherPlace = mentions.some(
-    other => other.localPlaces.length === 0 && !isOrdinaryWord(layout, other),
-  );
-  return (
-    !namesOtherPlace && !(layout.isFreeText && evidence.indicatesOtherRegion)
-  );
 }
 
 function evaluateMention(

@@ -6,8 +6,8 @@ import {
 } from '../capcodes';
 import type { MessageLayout } from '../messageLayout';
 import { isGroningenVehicle } from '../vehicleNumbers';
+import { NORTHERN_TALK_GROUP } from '../vocabulary/keywords';
 
-const NORTHERN_TALK_GROUP = 'bnn';
 /** How the helicopter's control room names Groningen. */
 const REGION_NUMBER_PATTERN = /\bregio 0?1\b/i;
 

@@ -3,7 +3,7 @@ import type { Coordinates, Place } from '@torenwacht/common/places';
 import { restoreNameCase } from '../letterCase';
 import type { MessageLayout } from '../messageLayout';
 import { getKey, isNumberPart, sliceText, type Token } from '../tokens';
-import { PLACE_PREPOSITIONS, SITE_WORDS } from '../vocabulary/addressWords';
+import { PLACE_PREPOSITIONS, SITE_WORD } from '../vocabulary/addressWords';
 import { RIDE_WORDS } from '../vocabulary/keywords';
 import { getDistanceMeters } from './geometry';
 import { matchInexactStreet, matchStreet } from './streetMatch';
@@ -28,6 +28,8 @@ export interface Address {
   /** Null unless the gazetteer has the street or the road position. */
   pin: Pin | null;
 }
+
+export const NO_ADDRESS: Address = { street: null, siteName: null, pin: null };
 
 /** A street name at the end of some tokens. */
 interface StreetMention {
@@ -113,7 +115,7 @@ function findLastStreet(
   const isStreetCertain =
     !layout.isFreeText &&
     layout.incidentClass !== null &&
-    !SITE_WORDS.has(getKey(tokens, tokens.length - 1));
+    !SITE_WORD.test(getKey(tokens, tokens.length - 1));
   return isStreetCertain || hasStreetEnding(tokens)
     ? createUnregisteredMention(layout, tokens)
     : null;

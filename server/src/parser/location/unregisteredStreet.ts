@@ -2,7 +2,7 @@ import { toTitleCase } from '../letterCase';
 import { getKey, joinKeys, sliceText, type Token } from '../tokens';
 import {
   ABBREVIATIONS_BY_WORD,
-  SITE_WORDS,
+  SITE_WORD,
   STREET_ENDING,
   STREET_MODIFIERS,
   STREET_PART_SUFFIXES,
@@ -56,7 +56,7 @@ export function findNameIndex(text: string, tokens: Token[]): number {
   const isFirstName =
     word &&
     otherWords.length === 0 &&
-    !SITE_WORDS.has(word.key) &&
+    !SITE_WORD.test(word.key) &&
     !STREET_ENDING.test(word.key);
   return isFirstName ? 0 : index;
 }

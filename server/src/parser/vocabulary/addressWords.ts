@@ -48,10 +48,8 @@ export const ABBREVIATIONS_BY_WORD: ReadonlyMap<string, string> = new Map(
 );
 
 /** Words that start the name of a site, never that of a street. */
-export const SITE_WORDS = createWordSet(`
-  ambulancepost azc basisschool cafe camping cbs hotel jachthaven kazerne
-  meldkamer obs parkeergarage post restaurant sporthal station stichting
-  tankstation umcg woonzorgcentrum wzc ziekenhuis zorgcentrum zwembad`);
+export const SITE_WORD =
+  /^(azc|cafe|camping|cbs|obs|restaurant|stichting|umcg|wzc)$|(bedrijf|centrum|complex|flat|garage|hotel|huis|kamer|kazerne|post|school|sporthal|station|zwembad)$/;
 
 /** Link street and place in a sentence: "Herestraat in Groningen". */
 export const PLACE_PREPOSITIONS = createWordSet('in te bij');

@@ -4,6 +4,8 @@ export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+export const NORTHERN_TALK_GROUP = 'bnn';
+
 /** Where a message has several, the first in this list wins. */
 export const MESSAGE_TYPE_PHRASES: [string, MessageType][] = [
   ['test|testmelding|testoproep|testalarm|testbericht|proefalarm', 'test'],
