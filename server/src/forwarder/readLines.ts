@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { MAX_LINE_LENGTH } from '../ingest/pagerMessage';
+import { splitLines } from '../ingest/receiver/lineLayouts';
 
 /** Bounds memory and disk use, and is still long enough to be refused. */
 const TRUNCATED_LINE_LENGTH = 2 * MAX_LINE_LENGTH;
@@ -11,9 +12,9 @@ const TRUNCATED_LINE_LENGTH = 2 * MAX_LINE_LENGTH;
 export async function* readLines(input: Readable): AsyncGenerator<string[]> {
   let incompleteLine = '';
   for await (const chunk of input.setEncoding('utf8')) {
-    const lines = `${incompleteLine}${chunk}`
-      .split('\n')
-      .map(line => line.slice(0, TRUNCATED_LINE_LENGTH));
+    const lines = splitLines(`${incompleteLine}${chunk}`).map(line =>
+      line.slice(0, TRUNCATED_LINE_LENGTH),
+    );
     incompleteLine = lines.pop() ?? '';
     yield lines.filter(line => line.trim() !== '');
   }

@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@torenwacht/common/time';
 import type { LineSender } from './lineSender';
 import type { Spool, SpoolEntry } from './spool';
@@ -54,9 +54,12 @@ export function createSendQueue(spool: Spool, sender: LineSender): SendQueue {
         queueEntry({ ...entry, refusalCount: refusalCount + 1 });
       }
     };
-    const delayMs = FIRST_RETRY_DELAY_MS * 2 ** refusalCount;
+    const delayMs = Math.min(
+      FIRST_RETRY_DELAY_MS * 2 ** refusalCount,
+      MAX_RETRY_DELAY_MS,
+    );
     refusedEntryCount += 1;
-    setTimeout(retryEntry, Math.min(delayMs, MAX_RETRY_DELAY_MS)).unref();
+    delay(delayMs, undefined, { ref: false }).then(retryEntry);
   }
 
   async function sendEntries(): Promise<void> {

@@ -3,6 +3,7 @@ import { DAY_MS } from '@torenwacht/common/time';
 import type { Database } from '../database/database';
 import type { SourceMessage } from './pagerMessage';
 import type { SourceTables } from './sourceTables';
+import { runWithWriteLock } from './writeLock';
 
 const RETENTION_MS = 30 * DAY_MS;
 
@@ -47,7 +48,9 @@ export async function restoreClampedTimes(
     ({ sourceTime, dispatchedAt }) => sourceTime > dispatchedAt,
   );
   if (clampedMessages.length > 0) {
-    await insertClampedTimes(database, clampedMessages, now);
+    await runWithWriteLock(database, transaction =>
+      insertClampedTimes(transaction, clampedMessages, now),
+    );
   }
   const sourceTimes = messages.map(({ sourceTime }) => sourceTime);
   const rows = await database

@@ -7,13 +7,11 @@ import { splitIntoChunks } from '../splitIntoChunks';
 import { restoreClampedTimes } from './clampedTimes';
 import type { IngestResult } from './ingestResult';
 import type { SourceMessage } from './pagerMessage';
+import { collectJoinedMessages } from './receiver/joinedMessages';
 import {
   deleteExpiredParts,
-  insertParts,
-  listCandidateParts,
   markPartsJoined,
 } from './receiver/messagePartQueries';
-import { joinMessageParts } from './receiver/messageParts';
 import { parseReceiverBatch } from './receiver/receiverBatch';
 import { recordSourceStatus } from './sourceStatus';
 
@@ -85,20 +83,22 @@ export function createIngestService({
       getDispatchedMs,
     );
 
-    await insertParts(database, batch.parts);
-    const joined = joinMessageParts(
-      await listCandidateParts(database),
+    const { current, abandoned } = await collectJoinedMessages(
+      database,
+      batch.parts,
       Math.max(...lineTimesMs),
-    ).filter(({ parts }) => parts.some(part => !part.isJoined));
-    const messages = [
-      ...joined.map(({ message }) => message),
-      ...batch.messages,
-    ].filter(message => message.text !== '');
+    );
 
+    const messages = [...current.messages, ...batch.messages];
     const counts = await ingestMessages(messages);
+    await markPartsJoined(database, current.parts);
 
-    const joinedParts = joined.flatMap(({ parts }) => parts);
-    await markPartsJoined(database, joinedParts);
+    try {
+      await ingestMessages(abandoned.messages);
+    } finally {
+      // Otherwise a message that cannot be stored would fail every later call.
+      await markPartsJoined(database, abandoned.parts);
+    }
     if (lineTimesMs.length > 0) {
       await deleteExpiredParts(database, Math.min(...lineTimesMs));
     }

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 const CAPCODE_LENGTH = 7;
 /**
  * Seven digits after any zero padding; a longer FLEX address results from a bit
@@ -5,9 +7,11 @@ const CAPCODE_LENGTH = 7;
  */
 const CAPCODE_PATTERN = /\b(?<!\b\d{1,4}[.,-])0{0,3}\d{7}\b/g;
 
-/** Turns tabs and line breaks into spaces and removes other control characters. */
+/** Removes control characters, and turns all whitespace into plain spaces. */
 export function removeControlCharacters(text: string): string {
-  return text.replace(/[\t\r\n]/g, ' ').replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '');
+  return stripVTControlCharacters(text)
+    .replace(/[^\S ]/g, ' ')
+    .replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '');
 }
 
 /** Returns the distinct capcodes in `text`, as seven digits each. */

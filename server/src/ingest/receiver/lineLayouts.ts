@@ -14,6 +14,8 @@ export interface LineFields {
 }
 
 const DECODER_NAME = /FLEX(?:_NEXT)?[|:]/;
+/** A bare carriage return is message text, unless another line follows it. */
+const LINE_END = /\n|\r(?=.{0,80}FLEX(?:_NEXT)?[|:])/;
 
 const TIME = String.raw`(?<time>\d{4}-\d\d-\d\d \d\d:\d\d:\d\d(?:[+-]\d\d:\d\d)?)`;
 const SPEED = String.raw`\d{4}/\d`;
@@ -39,6 +41,10 @@ const OTHER_PAGE_TYPE =
   /^FLEX(?:(?!ALN).)*?(?:\d{7}\]?[ |](?:\w{1,2}\|){0,2}(?!ALN)[A-Z]{3}|\|SysMsg_)/;
 const BANNER =
   /^\s*(?:multimon-ng |\(C\) \d{4}|(?:Available|Enabled) demodulators:)/;
+
+export function splitLines(text: string): string[] {
+  return text.split(LINE_END);
+}
 
 /**
  * Splits `line` into the decoder's output and what --label, --timestamp and

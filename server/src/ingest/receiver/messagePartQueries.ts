@@ -3,23 +3,21 @@ import { MINUTE_MS } from '@torenwacht/common/time';
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { SourceTables } from '../sourceTables';
+import { runWithWriteLock } from '../writeLock';
 import type { MessagePart } from './messageParts';
-
-// The lines of one message can reach different server processes, so they are
-// joined from a table. Each request commits its parts before it lists them:
-// of two concurrent requests, at least one sees the parts of both.
 
 /** Joined parts stay this long, so that a retried line is recognized. */
 const RETENTION_MS = 15 * MINUTE_MS;
 
 export type StoredPart = Selectable<SourceTables['messageParts']>;
 
+/** Returns the `lineHash` of each part, also of those stored earlier. */
 export async function insertParts(
   database: Database,
   parts: MessagePart[],
-): Promise<void> {
+): Promise<Set<string>> {
   if (parts.length === 0) {
-    return;
+    return new Set();
   }
   const rows = parts.map(part => {
     const { sourceTime, flag, frame, capcodes, text } = part;
@@ -27,7 +25,7 @@ export async function insertParts(
     return { ...part, lineHash: hash('sha256', line) };
   });
   // One JSON parameter, because a backlog exceeds the 65,535 of a statement.
-  await sql`
+  const query = sql`
     insert into message_parts
       (line_hash, flag, frame, capcodes, text, source_time, dispatched_at)
     select * from json_to_recordset(${JSON.stringify(rows)}) as part (
@@ -35,7 +33,9 @@ export async function insertParts(
       "sourceTime" timestamptz, "dispatchedAt" timestamptz
     )
     on conflict do nothing
-  `.execute(database);
+  `;
+  await runWithWriteLock(database, transaction => query.execute(transaction));
+  return new Set(rows.map(({ lineHash }) => lineHash));
 }
 
 /** Returns the unjoined parts, and the joined ones that they may belong to. */
@@ -59,10 +59,11 @@ export async function markPartsJoined(
   if (parts.length === 0) {
     return;
   }
-  await sql`
+  const query = sql`
     update message_parts set is_joined = true
     where id = any(${parts.map(({ id }) => id)}) and not is_joined
-  `.execute(database);
+  `;
+  await runWithWriteLock(database, transaction => query.execute(transaction));
 }
 
 /** `oldestLineMs` is the time of the oldest line that can still be retried. */

@@ -5,6 +5,7 @@ import { MAX_LINE_LENGTH, type SourceMessage } from '../pagerMessage';
 /** The longest source time between two parts of one message. */
 export const PART_TIMEOUT_MS = 30 * SECOND_MS;
 
+const FRAME_DURATION_MS = 1875;
 const FRAMES_PER_CYCLE = 128;
 const FRAMES_PER_HOUR = 15 * FRAMES_PER_CYCLE;
 
@@ -56,12 +57,18 @@ function hasGroupAddress(part: MessagePart): boolean {
   return part.capcodes.some(isGroupCapcode);
 }
 
-/** Transmission order, with a group address before its members. */
+/**
+ * Transmission order, with a group address before its members. Distant frames
+ * of a log without times can be hours apart, so they keep their given order.
+ */
 function compareParts(first: MessagePart, second: MessagePart): number {
+  const frameCount = countFramesBetween(second, first);
+  const isNearFrame =
+    Math.abs(frameCount) * FRAME_DURATION_MS <= PART_TIMEOUT_MS;
+  const groupOrder =
+    Number(hasGroupAddress(second)) - Number(hasGroupAddress(first));
   return (
-    getElapsedMs(second, first) ||
-    countFramesBetween(second, first) ||
-    Number(hasGroupAddress(second)) - Number(hasGroupAddress(first))
+    getElapsedMs(second, first) || (isNearFrame ? frameCount || groupOrder : 0)
   );
 }
 

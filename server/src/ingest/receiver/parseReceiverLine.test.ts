@@ -85,6 +85,8 @@ describe('text', () => {
     ['a CRLF line end', `${TEXT}\r\n`, TEXT],
     ['NUL bytes', 'BR wo\0ning\0', 'BR woning'],
     ['a carriage return', 'BR\rwoning', 'BR woning'],
+    ['a no-break space', 'BR\u00a0woning', 'BR woning'],
+    ['colour codes', '\x1b[31mBR\x1b[0m woning', 'BR woning'],
     ['a lone surrogate', 'BR \ud800woning', 'BR woning'],
   ])('reads text with %s', (_case, printed, expected) => {
     expect(readMessage(HEADER + printed).text).toBe(expected);

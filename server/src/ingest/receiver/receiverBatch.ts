@@ -1,4 +1,5 @@
 import type { SourceMessage } from '../pagerMessage';
+import { splitLines } from './lineLayouts';
 import type { MessagePart } from './messageParts';
 import { type LineRejection, parseReceiverLine } from './parseReceiverLine';
 
@@ -22,7 +23,7 @@ export function parseReceiverBatch(text: string, now: Date): ReceiverBatch {
     rejectedLineCount: 0,
     rejections: [],
   };
-  text.split('\n').forEach((line, index) => {
+  splitLines(text).forEach((line, index) => {
     if (line.trim() === '') {
       return;
     }

@@ -53,6 +53,18 @@ describe('fragments', () => {
     expect(readTexts(lines)).toEqual(['BR woning Winsum']);
   });
 
+  it('joins the fragments of a log of many hours without times', () => {
+    const texts = Array.from({ length: 100 }, (_, index) => `BR ${index}`);
+    const lines = texts.flatMap((_, index) => {
+      const cycle = String((index * 11) % 15).padStart(2, '0');
+      return [
+        `FLEX|1600/2/F/A|${cycle}.001|000${401000 + index}|ALN|BR `,
+        `FLEX|1600/2/C/A|${cycle}.002|000${401000 + index}|ALN|${index}`,
+      ];
+    });
+    expect(readTexts(lines)).toEqual(texts);
+  });
+
   it('joins interleaved fragments by capcode', () => {
     const otherUnit = { capcodes: ['0401831'] };
     const lines = [
@@ -148,6 +160,11 @@ describe('one line per capcode', () => {
       { text: 'BR woning', capcodes },
     ]);
   });
+});
+
+it.each(['\n', '\r\n', '\r'])('reads lines that end in %j', lineEnd => {
+  const log = `${formatLine('K', '00.001', 'test')}${lineEnd}`.repeat(2);
+  expect(readTexts([log])).toEqual(['test', 'test']);
 });
 
 it('reports the line number of a rejected line', () => {

@@ -1,4 +1,5 @@
 import type { SourceMessage } from '../pagerMessage';
+import { splitLines } from './lineLayouts';
 import { joinMessageParts, type MessagePart } from './messageParts';
 import {
   type LineRejection,
@@ -71,7 +72,7 @@ export function readReceiverLog(
   now: Date,
 ): { messages: SourceMessage[]; rejections: LineRejection[] } {
   const reader = createReceiverReader();
-  const results = text.split('\n').map(line => reader.readLine(line, now));
+  const results = splitLines(text).map(line => reader.readLine(line, now));
   return {
     messages: [
       ...results.flatMap(({ messages }) => messages),

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@torenwacht/common/time';
+import { sql } from 'kysely';
 import { formatReceiverLine } from '../../../../dev/receiver/formatReceiverLine';
 import { createFakeClock } from '../../../test/fakeClock';
 import {
@@ -22,6 +23,16 @@ function formatLine(second, fields) {
 
 function formatNationalLine(second) {
   return formatLine(second, { capcodes: ['1180000'], text: 'TESTOPROEP MOB' });
+}
+
+function formatFragmentPairs(pairCount, second) {
+  return Array.from({ length: pairCount }, (_, index) => {
+    const capcodes = [String(1400000 + index)];
+    return [
+      formatLine(second, { capcodes, flag: 'F', text: 'Proefalarm ' }),
+      formatLine(second + 2, { capcodes, flag: 'C', text: String(index) }),
+    ];
+  }).flat();
 }
 
 async function createServerPair() {
@@ -102,6 +113,32 @@ it('stores a first fragment once later traffic shows that the rest was lost', as
   expect(await listStoredTexts(database)).toEqual([HEAD]);
 });
 
+describe('when an incident cannot be stored', () => {
+  const refuseIncidents = sql`alter table incidents add constraint refuse check (false)`;
+  const acceptIncidents = sql`alter table incidents drop constraint refuse`;
+
+  it('joins the fragments when the last line is retried', async () => {
+    const { postInOrder, database } = await createServerPair();
+    await refuseIncidents.execute(database);
+    await postInOrder([FIRST_LINE, LAST_LINE, '']);
+    await acceptIncidents.execute(database);
+
+    await postInOrder([LAST_LINE]);
+
+    expect(await listStoredTexts(database)).toEqual([HEAD + TAIL]);
+  });
+
+  it('accepts later lines after at most one retry', async () => {
+    const { server, postInOrder, database } = await createServerPair();
+    await refuseIncidents.execute(database);
+    await postInOrder([FIRST_LINE, LAST_LINE, formatNationalLine(60)]);
+
+    const response = await postLines(server, [formatNationalLine(60)]);
+
+    expect(response.statusCode).toBe(200);
+  });
+});
+
 it('deletes the unmasked fragments after 15 minutes of traffic', async () => {
   const { postInOrder, database } = await createServerPair();
 
@@ -125,17 +162,28 @@ it('keeps the capcodes of the lines before the one that calls Groningen', async 
   expect(await listStoredIncidents(database)).toMatchObject([{ capcodes }]);
 });
 
+it.each([
+  ['a correct', 0],
+  ['a fast', 7200],
+])(
+  'accepts the same fragments from %s clock in opposite orders at once',
+  async (_case, second) => {
+    const { postConcurrently } = await createServerPair();
+    const lines = formatFragmentPairs(1000, second);
+    const bodies = [lines.join('\n'), lines.toReversed().join('\n')];
+
+    const responses = await postConcurrently([...bodies, ...bodies]);
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([
+      200, 200, 200, 200,
+    ]);
+  },
+);
+
 it('accepts a request of 12,000 fragments', async () => {
   const { server } = await createServerPair();
-  const lines = Array.from({ length: 6000 }, (_, index) => {
-    const capcodes = [String(1400000 + index)];
-    return [
-      formatLine(0, { capcodes, flag: 'F', text: 'Proef' }),
-      formatLine(2, { capcodes, flag: 'C', text: 'alarm' }),
-    ];
-  });
 
-  const response = await postLines(server, lines.flat());
+  const response = await postLines(server, formatFragmentPairs(6000, 0));
 
   expect(response.json().messageCount).toBe(6000);
 });
