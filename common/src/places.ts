@@ -60,11 +60,21 @@ function listPlaces(): Place[] {
 export const PLACES: Place[] = listPlaces();
 export const MUNICIPALITIES: Municipality[] = municipalities;
 
+function indexPlaces(): Map<string, Place[]> {
+  const index = new Map<string, Place[]>();
+  for (const place of PLACES) {
+    for (const name of new Set([place.name, place.baseName])) {
+      index.set(name, [...(index.get(name) ?? []), place]);
+    }
+  }
+  return index;
+}
+
+const placeIndex = indexPlaces();
+
 /** Returns the place called `placeName`, or both for a bare "Niekerk". */
 export function findPlaces(placeName: string): Place[] {
-  return PLACES.filter(
-    ({ name, baseName }) => name === placeName || baseName === placeName,
-  );
+  return placeIndex.get(placeName) ?? [];
 }
 
 /** Includes the places that lie only partly in `municipality`. */
