@@ -5,6 +5,7 @@ export type GradientColors = readonly [string, string];
 /** Colours that are the same in both themes. */
 const fixedColors = {
   accent: '#FFB800',
+  accentGlow: '#FFB8001A',
   onAccent: '#0F172A',
   urgent: '#DC2626',
   urgentBorder: '#EF444480',

@@ -36,11 +36,14 @@ export default function AdCreative({
   return (
     <View style={styles.container}>
       <View style={styles.artwork}>
-        <Icon
-          name={AD_ICON_NAMES[ad.icon]}
-          color={colors.textSecondary}
-          size={96}
-        />
+        <View style={styles.backSquare} />
+        <View style={styles.frontSquare}>
+          <Icon
+            name={AD_ICON_NAMES[ad.icon]}
+            color={colors.onAccent}
+            size={72}
+          />
+        </View>
       </View>
       <AppText
         variant="headline"
@@ -74,10 +77,27 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 8,
+    padding: 24,
     marginBottom: 8,
     borderRadius: layout.radiusLarge,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceStrong,
+    overflow: 'hidden',
+  },
+  backSquare: {
+    position: 'absolute',
+    width: 190,
+    height: 190,
+    borderRadius: layout.radiusLarge,
+    backgroundColor: colors.accentGlow,
+    transform: [{ rotate: '-14deg' }],
+  },
+  frontSquare: {
+    width: 116,
+    height: 116,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: layout.radiusLarge,
+    backgroundColor: colors.accent,
   },
   link: { alignSelf: 'flex-start' },
 }));

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import type { IconName } from '../../types/icon';
 import AppText from './AppText';
@@ -22,14 +24,24 @@ export default function EmptyState({
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const iconSize = useIsNarrowLayout() ? 32 : 48;
   return (
     <View style={styles.container}>
-      <View style={styles.outerCircle}>
-        <View style={styles.innerCircle}>
-          <Icon name={icon} color={colors.accentText} size={48} />
+      <View
+        style={[styles.circle, styles.outerCircle, { padding: iconSize / 3 }]}
+      >
+        <View
+          style={[styles.circle, { width: 2 * iconSize, height: 2 * iconSize }]}
+        >
+          <Icon name={icon} color={colors.accentText} size={iconSize} />
         </View>
       </View>
-      <AppText role="heading" variant="screenTitle" style={styles.text}>
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        maxFontSizeMultiplier={layout.headlineFontScale}
+        style={styles.text}
+      >
         {title}
       </AppText>
       <AppText variant="paragraph" color="textSecondary" style={styles.text}>
@@ -40,28 +52,21 @@ export default function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tints }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    padding: 16,
+    paddingHorizontal: 16,
   },
-  outerCircle: {
-    padding: 16,
-    marginBottom: 14,
-    borderRadius: '50%',
-    backgroundColor: colors.accentTint,
-  },
-  innerCircle: {
-    width: 96,
-    height: 96,
+  circle: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: '50%',
-    backgroundColor: tints.amber.background,
+    backgroundColor: colors.accentGlow,
   },
+  outerCircle: { marginBottom: 12 },
   text: { alignSelf: 'stretch', textAlign: 'center' },
   action: { marginTop: 16, paddingHorizontal: 24 },
 }));

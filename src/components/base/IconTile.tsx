@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { TintName } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
@@ -11,11 +12,15 @@ interface IconTileProps {
   tint?: TintName;
 }
 
+/** A row's decorative icon, which gives its space to large text. */
 export default function IconTile({
   icon,
   tint = 'neutral',
 }: IconTileProps): ReactNode {
   const { background, text } = useTheme().tints[tint];
+  if (useHasLargeText()) {
+    return null;
+  }
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
       <Icon name={icon} color={text} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../hooks/useServices';
 import { shadows, type GradientColors } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -25,14 +26,17 @@ export default function StripedCard({
   const styles = useStyles();
   const { colors } = useTheme();
   const { GradientView } = useServices();
+  const hasLargeText = useHasLargeText();
   const fillColors = gradient ?? [colors.surfaceMuted, colors.border];
   const iconColor = gradient ? colors.white : colors.textSecondary;
   return (
     <View style={[styles.card, isGlowing && styles.glowing]}>
       <GradientView colors={fillColors} style={styles.stripe} />
-      <GradientView colors={fillColors} style={styles.tile}>
-        {icon && <Icon name={icon} color={iconColor} size={24} />}
-      </GradientView>
+      {!hasLargeText && (
+        <GradientView colors={fillColors} style={styles.tile}>
+          {icon && <Icon name={icon} color={iconColor} size={24} />}
+        </GradientView>
+      )}
       <View style={styles.content}>{children}</View>
     </View>
   );

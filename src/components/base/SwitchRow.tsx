@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { shadows } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import Row, { type RowProps } from './Row';
@@ -22,9 +23,11 @@ const THUMB_TRAVEL = 20;
 export default function SwitchRow({
   isOn,
   onChange,
+  leading,
   ...rowProps
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
@@ -40,6 +43,7 @@ export default function SwitchRow({
     >
       <Row
         {...rowProps}
+        leading={!isNarrow && leading}
         trailing={
           <View style={[styles.track, isOn && styles.trackOn]}>
             <Animated.View style={[styles.thumb, thumbStyle]} />

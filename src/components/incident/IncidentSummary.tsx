@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getIncidentIcon } from '../../data/icons';
 import { useUnitIndex } from '../../stores/unitStore';
 import { SERVICE_COLORS } from '../../theme/colors';
+import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { hasMatchOnlyInRawText } from '../../utils/filterIncidents';
 import {
@@ -53,7 +54,11 @@ export default function IncidentSummary({
           includesDay={includesDay}
         />
       </View>
-      <AppText variant="cardTitle" numberOfLines={3}>
+      <AppText
+        variant="cardTitle"
+        numberOfLines={3}
+        maxFontSizeMultiplier={layout.headlineFontScale}
+      >
         <Highlight text={incident.readableText} terms={highlightTerms} />
       </AppText>
       <IncidentLocation incident={incident} highlightTerms={highlightTerms} />
@@ -67,7 +72,7 @@ export default function IncidentSummary({
           {badges.map(badge => (
             <Badge key={badge.label} {...badge} tint={tints[badge.tint]} />
           ))}
-          {vehicleNumbers.length > 0 && (
+          {vehicleNumbers.length > 0 && badges.length <= 1 && (
             <AppText
               variant="caption"
               color="textSecondary"

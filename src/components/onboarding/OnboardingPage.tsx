@@ -71,7 +71,7 @@ export default function OnboardingPage({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1 },
-  content: { flexGrow: 1, gap: 12, paddingHorizontal: 24, paddingTop: 12 },
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: 24, paddingVertical: 8 },
   texts: { gap: 10 },
   // Keeps the headline at the same height on every page.
   alignedTexts: { minHeight: 260 },

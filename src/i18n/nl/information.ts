@@ -115,7 +115,7 @@ export default {
           items: [
             {
               title: 'Apple en Google',
-              text: 'Zij bezorgen de pushmeldingen en zien daarbij het pushadres en de inhoud.',
+              text: 'Zij bezorgen de pushmeldingen en zien daarbij het pushadres en de inhoud. Dat adres blijft bij hen bekend zolang de app op je toestel staat.',
             },
             {
               title: 'Mapbox',
