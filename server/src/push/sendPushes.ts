@@ -11,9 +11,9 @@ import { setPlatformFailing } from './failingPlatforms';
 import type { PushMetrics } from './pushMetrics';
 import type { PushNotification, PushSenders, SendResult } from './pushSender';
 
-const UNCONFIGURED_RESULT: SendResult = {
+const MISSING_RESULT: SendResult = {
   status: 'configurationFault',
-  reason: 'the platform has no credentials',
+  reason: 'no sender returned a result',
 };
 
 const FAILURE_MESSAGES = {
@@ -116,7 +116,7 @@ export async function sendPushes(
       );
       return targets.map((target, index) => ({
         target,
-        result: results?.[index] ?? UNCONFIGURED_RESULT,
+        result: results?.[index] ?? MISSING_RESULT,
       }));
     }),
   );

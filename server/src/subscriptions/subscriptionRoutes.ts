@@ -74,6 +74,10 @@ export const subscriptionRoutes: RoutePlugin<{
       if (!recipient) {
         throw new HttpError(404, 'No subscription has this installId');
       }
+      const { platform } = recipient;
+      if (!pushService.platforms.includes(platform)) {
+        throw new HttpError(503, `Platform ${platform} has no credentials`);
+      }
       const isReserved = await reserveTestAlarm(
         database,
         recipient.id,
@@ -95,7 +99,7 @@ export const subscriptionRoutes: RoutePlugin<{
       if (status !== 'accepted') {
         throw new HttpError(
           503,
-          `The push for platform ${recipient.platform} failed with result ${status}`,
+          `The push for platform ${platform} failed with result ${status}`,
         );
       }
       return reply.code(204).send();

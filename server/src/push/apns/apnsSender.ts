@@ -33,7 +33,7 @@ function createProvider(options: ApnsSenderOptions): Provider {
     // Broadcast channels are unused; this leaves `url` as the only address.
     manageChannelsAddress: url.hostname,
     manageChannelsPort: port,
-    ca: options.trustedCertificates ?? [],
+    ca: options.trustedCertificates,
     requestTimeout: options.timeoutMs ?? REQUEST_TIMEOUT_MS,
     // node-apn would repeat a request at once; the job queue backs off instead.
     connectionRetryLimit: 0,

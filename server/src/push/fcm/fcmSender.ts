@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { MINUTE_MS } from '@torenwacht/common/time';
+import { MINUTE_MS, SECOND_MS } from '@torenwacht/common/time';
 import pMap from 'p-map';
 import { Agent } from 'undici';
 import type { Clock } from '../../clock';
@@ -17,6 +17,9 @@ import { buildFcmMessage, type FcmMessage } from './fcmMessage';
 
 /** Per call. FCM takes one token a request, and HTTP/1.1 one request a socket. */
 const REQUEST_CONCURRENCY = 50;
+const CONNECT_TIMEOUT_MS = 4 * SECOND_MS;
+/** undici does not abort a request while its socket is connecting. */
+const ABORT_TIMEOUT_MS = SEND_TIMEOUT_MS - CONNECT_TIMEOUT_MS;
 
 export interface FcmSenderOptions {
   url: string;
@@ -28,11 +31,11 @@ export interface FcmSenderOptions {
 }
 
 export function createFcmSender(options: FcmSenderOptions): PushSender {
-  const { serviceAccount, clock, timeoutMs = SEND_TIMEOUT_MS } = options;
+  const { serviceAccount, clock, timeoutMs = ABORT_TIMEOUT_MS } = options;
   const { origin } = new URL(options.url);
   const path = `/v1/projects/${serviceAccount.projectId}/messages:send`;
   const agent = new Agent({
-    connect: { ca: options.trustedCertificates },
+    connect: { ca: options.trustedCertificates, timeout: CONNECT_TIMEOUT_MS },
     keepAliveTimeout: MINUTE_MS,
   });
   const tokenCache = createAccessTokenCache(serviceAccount, agent, clock);
