@@ -19,13 +19,21 @@ export function useAlarmAudibility(): AlarmAudibility | null {
     if (!isPushEnabled) {
       return;
     }
-    const readAudibility = (): Promise<void> =>
-      notificationSettings
+    let isCurrent = true;
+    const readAudibility = async (): Promise<void> => {
+      const result = await notificationSettings
         .getAlarmAudibility(tone)
-        .then(setAudibility, () => setAudibility(null));
+        .catch(() => null);
+      if (isCurrent) {
+        setAudibility(result);
+      }
+    };
     readAudibility();
     const subscription = AppState.addEventListener('change', readAudibility);
-    return () => subscription.remove();
+    return () => {
+      isCurrent = false;
+      subscription.remove();
+    };
   }, [notificationSettings, tone, isPushEnabled]);
 
   return isPushEnabled ? audibility : null;

@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { updateClock } from '../stores/clockStore';
 import { recordConnectionFailure } from '../stores/connectionStore';
 import { useFavoriteStore } from '../stores/favoriteStore';
-import { storePushedIncident } from '../stores/incidentStore';
+import { pruneCache, storePushedIncident } from '../stores/incidentStore';
 import { setPendingIncidentId } from '../stores/pushTapStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { useSubscriptionStore } from '../stores/subscriptionStore';
@@ -44,37 +44,50 @@ function observeAppState({
 }: AppServices): Unsubscribe {
   let clockTimer: ReturnType<typeof setInterval> | undefined;
 
-  function stopTimers(): void {
+  function leaveForeground(): void {
     clearInterval(clockTimer);
     poller.stopPolling();
+  }
+
+  function enterForeground(): void {
+    clearInterval(clockTimer);
+    clockTimer = setInterval(updateClock, CLOCK_TICK_MS);
+    updateClock();
+    pruneCache();
+    poller.startPolling();
   }
 
   function handleAppState(appState: AppStateStatus): void {
     // On leaving this flushes the debounce; on return it reads the permission.
     subscriptionSync.runSync();
-    stopTimers();
-    if (appState !== 'background') {
-      updateClock();
-      clockTimer = setInterval(updateClock, CLOCK_TICK_MS);
-      poller.startPolling();
+    if (appState === 'active') {
+      enterForeground();
+    } else if (appState === 'background') {
+      leaveForeground();
     }
   }
 
-  handleAppState(AppState.currentState);
+  subscriptionSync.runSync();
+  // At launch, iOS can report "inactive" or "unknown".
+  if (AppState.currentState !== 'background') {
+    enterForeground();
+  }
   const subscription = AppState.addEventListener('change', handleAppState);
   return () => {
     subscription.remove();
-    stopTimers();
+    leaveForeground();
   };
 }
 
 function observeNetwork({ networkMonitor, poller }: AppServices): Unsubscribe {
+  let wasConnected = true;
   return networkMonitor.onConnectionChange(isConnected => {
     if (!isConnected) {
       recordConnectionFailure();
-    } else if (AppState.currentState !== 'background') {
+    } else if (!wasConnected && AppState.currentState !== 'background') {
       poller.startPolling();
     }
+    wasConnected = isConnected;
   });
 }
 

@@ -22,7 +22,7 @@ interface IncidentPollerOptions {
 }
 
 export interface IncidentPoller {
-  /** Polls now, and then at the interval. */
+  /** Polls as soon as no poll is active, and then at the interval. */
   startPolling(): void;
   stopPolling(): void;
   /** Restarts the timer with the current interval. */
@@ -44,6 +44,8 @@ export function createIncidentPoller({
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let activePoll: Promise<void> | null = null;
+  /** Whether the active poll began before the last resume or reconnection. */
+  let isActivePollStale = false;
 
   function scheduleNextPoll(): void {
     clearTimeout(timer);
@@ -71,6 +73,10 @@ export function createIncidentPoller({
   }
 
   function handleFailure(): void {
+    // A request that was suspended with the app says nothing about the server.
+    if (!isRunning || isActivePollStale) {
+      return;
+    }
     failureCount += 1;
     recordConnectionFailure();
     if (failureCount === 1) {
@@ -85,7 +91,12 @@ export function createIncidentPoller({
       .then(handleResponse, handleFailure)
       .finally(() => {
         activePoll = null;
-        scheduleNextPoll();
+        if (isRunning && isActivePollStale) {
+          runPoll();
+        } else {
+          scheduleNextPoll();
+        }
+        isActivePollStale = false;
       });
     return activePoll;
   }
@@ -93,6 +104,7 @@ export function createIncidentPoller({
   return {
     startPolling() {
       isRunning = true;
+      isActivePollStale = activePoll !== null;
       runPoll();
     },
     stopPolling() {

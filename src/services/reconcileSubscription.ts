@@ -1,5 +1,6 @@
 import { DAY_MS } from '@torenwacht/common/time';
 import { useFavoriteStore } from '../stores/favoriteStore';
+import { assertKeyLoaded } from '../stores/persistence';
 import { useSettingsStore } from '../stores/settingsStore';
 import {
   useSubscriptionStore,
@@ -10,6 +11,7 @@ import { hasElapsed } from '../utils/hasElapsed';
 import type { AppDependencies } from './dependencies';
 
 const RENEWAL_INTERVAL_MS = 7 * DAY_MS;
+const RECORD_STORAGE_KEYS = ['settings', 'favorites', 'subscription'];
 
 const { getState, setState } = useSubscriptionStore;
 
@@ -72,7 +74,13 @@ export async function reconcileSubscription(
 ): Promise<RegistrationStatus> {
   const permission = await dependencies.pushGateway.getPermission();
   setState({ permission });
-  if (permission !== 'granted' || !useSettingsStore.getState().notifyEnabled) {
+
+  // The defaults of an unreadable store must not replace the user's choices.
+  RECORD_STORAGE_KEYS.forEach(assertKeyLoaded);
+
+  // Android 12 and older grant the permission at installation, without a prompt.
+  const { notifyEnabled, onboardingDone } = useSettingsStore.getState();
+  if (permission !== 'granted' || !notifyEnabled || !onboardingDone) {
     await deleteRecord(dependencies);
     return 'off';
   }

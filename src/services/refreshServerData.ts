@@ -10,13 +10,15 @@ const AD_REFRESH_INTERVAL_MS = HOUR_MS;
 
 /**
  * Fetches the health, and the units and ads when they are due. After a failure
- * the last good copy stays, and the next call tries again.
+ * the health is unknown, the units and ads stay, and the next call tries again.
  */
 export async function refreshServerData({
   apiClient,
   adProvider,
 }: AppDependencies): Promise<void> {
-  const requests = [apiClient.fetchHealth().then(storeHealth)];
+  const requests = [
+    apiClient.fetchHealth().then(storeHealth, () => storeHealth(null)),
+  ];
   if (
     hasElapsed(useUnitStore.getState().refreshedAtMs, UNIT_REFRESH_INTERVAL_MS)
   ) {

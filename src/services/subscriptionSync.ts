@@ -2,7 +2,6 @@ import { SECOND_MS } from '@torenwacht/common/time';
 import { useSubscriptionStore } from '../stores/subscriptionStore';
 import { hasHttpStatus } from './apiClient';
 import type { AppDependencies } from './dependencies';
-import type { PushPermission } from './pushGateway';
 import { reconcileSubscription } from './reconcileSubscription';
 
 const SYNC_DEBOUNCE_MS = 2 * SECOND_MS;
@@ -16,7 +15,8 @@ export interface SubscriptionSync {
   /** Syncs as soon as the sync in progress has ended. Never rejects. */
   runSync(): Promise<void>;
   retryFailedSync(): void;
-  requestPermission(): Promise<PushPermission>;
+  /** Shows the system prompt, then syncs. Never rejects. */
+  requestPermission(): Promise<void>;
   sendTestAlarm(): Promise<TestAlarmResult>;
 }
 
@@ -57,10 +57,11 @@ export function createSubscriptionSync(
       }
     },
     async requestPermission() {
-      const permission = await dependencies.pushGateway.requestPermission();
+      const permission = await dependencies.pushGateway
+        .requestPermission()
+        .catch(() => getState().permission);
       setState({ permission });
-      runSync();
-      return permission;
+      await runSync();
     },
     async sendTestAlarm() {
       // The PUT restores a record that the server has dropped.

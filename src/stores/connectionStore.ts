@@ -45,7 +45,7 @@ export function recordConnectionFailure(): void {
   useConnectionStore.setState({ lastPollResult: 'failed', health: null });
 }
 
-export function storeHealth(health: Health): void {
+export function storeHealth(health: Health | null): void {
   useConnectionStore.setState({ health });
 }
 

@@ -9,7 +9,7 @@ import {
 import { createListSchema } from '../utils/createListSchema';
 import { createPersistOptions } from './persistence';
 
-/** Each list is ordered by `addedAt`, oldest first. */
+/** Each list is ordered by `addedAt`, oldest first, and then by name. */
 export type Favorites = Record<FavoriteType, Favorite[]>;
 
 export const useFavoriteStore = create<Favorites>()(
@@ -32,6 +32,13 @@ export function includesName(favorites: NewFavorite[], name: string): boolean {
   return favorites.some(favorite => favorite.name === name);
 }
 
+function compareFavorites(first: Favorite, second: Favorite): number {
+  return (
+    Date.parse(first.addedAt) - Date.parse(second.addedAt) ||
+    (first.name < second.name ? -1 : 1)
+  );
+}
+
 export function addFavorites(
   type: FavoriteType,
   favorites: NewFavorite[],
@@ -45,12 +52,7 @@ export function addFavorites(
         municipality,
         addedAt,
       }));
-    return {
-      [type]: [...state[type], ...additions].sort(
-        (first, second) =>
-          Date.parse(first.addedAt) - Date.parse(second.addedAt),
-      ),
-    };
+    return { [type]: [...state[type], ...additions].sort(compareFavorites) };
   });
 }
 

@@ -7,7 +7,7 @@ import { useSettingsStore } from './settingsStore';
 import { useSubscriptionStore } from './subscriptionStore';
 import { useUnitStore } from './unitStore';
 
-const PERSISTED_STORES = [
+export const PERSISTED_STORES = [
   useAdStore,
   useConnectionStore,
   useCounterStore,

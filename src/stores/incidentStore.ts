@@ -69,3 +69,8 @@ export function storePolledIncidents(incidents: Incident[]): Incident[] {
 export function storePushedIncident(incident: Incident): Incident[] {
   return updateCache([incident], 'push', getLastFetchAt());
 }
+
+/** Applies the age limit without a poll. */
+export function pruneCache(): void {
+  updateCache([], 'api', getLastFetchAt());
+}

@@ -10,8 +10,11 @@ import { displayError } from './toastStore';
 
 export const STORAGE_NAME = 'torenwacht';
 
-/** Raise this, and add `migrate` below, when a stored field changes its shape. */
+/** Raise this, and extend `migrate` below, when a stored field changes its shape. */
 const STORAGE_VERSION = 1;
+
+/** A failed save of any other key loses nothing that the user has entered. */
+const USER_DATA_KEYS = ['settings', 'favorites'];
 
 export const epochMsSchema = v.pipe(
   v.number(),
@@ -31,18 +34,27 @@ const guardedStorage: StateStorage = {
     loadedKeys.add(key);
     return value;
   },
-  async setItem(key, value) {
-    if (loadedKeys.has(key)) {
-      await deviceStorage.setItem(key, value).catch(reportSaveFailure);
-    } else {
-      reportSaveFailure();
-    }
-  },
+  setItem: (key, value) =>
+    writeLoadedKey(key, value).catch(() => reportSaveFailure(key)),
   removeItem: key => deviceStorage.removeItem(key),
 };
 
-function reportSaveFailure(): void {
-  displayError(i18n.t('common.saveFailed'));
+async function writeLoadedKey(key: string, value: string): Promise<void> {
+  assertKeyLoaded(key);
+  await deviceStorage.setItem(key, value);
+}
+
+function reportSaveFailure(key: string): void {
+  if (USER_DATA_KEYS.includes(key)) {
+    displayError(i18n.t('common.saveFailed'));
+  }
+}
+
+/** Throws when the store under `key` holds defaults because its read failed. */
+export function assertKeyLoaded(key: string): void {
+  if (!loadedKeys.has(key)) {
+    throw new Error(`Storage key "${key}" has not been read`);
+  }
 }
 
 /**
@@ -60,6 +72,8 @@ export function createPersistOptions<State extends object>(
   return {
     name,
     version: STORAGE_VERSION,
+    // `merge` validates each field, so a newer version's data needs no migration.
+    migrate: storedState => storedState as object,
     storage: createJSONStorage(() => guardedStorage),
     skipHydration: true,
     partialize: state =>

@@ -33,6 +33,7 @@ it('titles the first dispatch after a notice as the first alarm', () => {
 
 it.each([
   [['01-1631', '01-9999'], 'Tankautospuit Bedum, 01-9999'],
+  [['13-991'], 'Traumahelikopter Lifeliner 1'],
   [[], 'Buitenbrand'],
 ])('describes vehicles %j as "%s"', (vehicleNumbers, expectedText) => {
   expect(buildLatestEntry({ vehicleNumbers }).description).toBe(expectedText);

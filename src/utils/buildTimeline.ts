@@ -3,10 +3,14 @@ import {
   listEscalationLabels,
 } from '@torenwacht/common/escalation';
 import type { Incident } from '@torenwacht/common/incident';
-import { decodeUnits, type UnitIndex } from '@torenwacht/common/units';
+import {
+  decodeUnits,
+  type DecodedUnit,
+  type UnitIndex,
+} from '@torenwacht/common/units';
+import { FIRE_STATIONS } from '@torenwacht/common/unitTable';
 import i18n from '../i18n/i18n';
 import { hasHelicopter } from './describeIncident';
-import { formatUnitName } from './listDistinctUnits';
 
 export interface TimelineEntry {
   incident: Incident;
@@ -46,13 +50,23 @@ function getTitle(
     : i18n.t('timeline.addedUnits');
 }
 
+/** Adds the station only if it is a fire station, not a region or an airfield. */
+function formatVehicleName({ code, unit }: DecodedUnit): string {
+  if (!unit) {
+    return code;
+  }
+  return FIRE_STATIONS.some(({ name }) => name === unit.station)
+    ? `${unit.unitName} ${unit.station}`
+    : unit.unitName;
+}
+
 function getDescription(incident: Incident, unitIndex: UnitIndex): string {
   if (incident.messageType === 'cancellation') {
     return i18n.t('timeline.cancellationNote');
   }
   const vehicleNames = decodeUnits(incident, unitIndex)
     .filter(({ codeType }) => codeType === 'vehicleNumber')
-    .map(formatUnitName);
+    .map(formatVehicleName);
   return vehicleNames.join(', ') || incident.readableText;
 }
 

@@ -34,19 +34,19 @@ export function createFavoriteLookup(
   type: FavoriteType,
   unitIndex: UnitIndex,
 ): (name: string) => Incident[] {
-  const entries = incidents.map(incident => ({
-    incident,
-    keys:
+  const incidentsByKey = new Map<string, Incident[]>();
+  for (const incident of incidents) {
+    const keys =
       type === 'places'
         ? getPlaceKeys(incident)
-        : getStationKeys(incident, unitIndex),
-  }));
-  return name => {
-    const key = normalizeText(name);
-    return entries
-      .filter(({ keys }) => keys.includes(key))
-      .map(({ incident }) => incident);
-  };
+        : getStationKeys(incident, unitIndex);
+    for (const key of keys) {
+      const matches = incidentsByKey.get(key) ?? [];
+      matches.push(incident);
+      incidentsByKey.set(key, matches);
+    }
+  }
+  return name => incidentsByKey.get(normalizeText(name)) ?? [];
 }
 
 /** Whether one of `terms` is missing from the texts that a card shows. */

@@ -5,7 +5,7 @@ import {
   type UnitIndex,
 } from '@torenwacht/common/units';
 
-export function formatUnitName({ code, unit }: DecodedUnit): string {
+function formatUnitName({ code, unit }: DecodedUnit): string {
   return unit ? `${unit.unitName} ${unit.station}`.trim() : code;
 }
 
