@@ -40,7 +40,12 @@ describe('two messages', () => {
   it.each<[string, MessageOverrides, MessageOverrides]>([
     ['90 minutes apart', {}, { offsetMs: 90 * MINUTE_MS }],
     ['for different services', { service: 'fire' }, { service: 'police' }],
-    ['for one road position', road, road],
+    ['for one road position in two places', road, { ...road, place: 'Bedum' }],
+    [
+      'for one marker of the A7 and the N7',
+      road,
+      { ...road, street: 'N7 rechts, km 240,1' },
+    ],
     ['whose streets differ in letter case', {}, { street: 'TAMMINGASINGEL' }],
   ])('%s share an event', async (_, first, second) => {
     const messages = [

@@ -7,16 +7,20 @@ import type { IncidentRow } from './incidentRow';
 /** The longest gap between consecutive messages of one event. */
 export const EVENT_WINDOW_MS = 90 * MINUTE_MS;
 
+const ROAD_POSITION_PATTERN = /^[AN]\d+\b.*, km \d/;
+
 /** Returns null without a street or road position: a place is not an event. */
-export function getLocationKey({
-  place,
-  street,
-  locationPrecision,
-}: Incident): string | null {
-  if (street === null || (place === null && locationPrecision !== 'road')) {
+export function getLocationKey({ place, street }: Incident): string | null {
+  if (street === null) {
     return null;
   }
-  return normalizeText(`${place ?? ''}|${street}`);
+  // The A7 and the N7 are one road with one series of markers.
+  const streetKey = normalizeText(street).replace(/^a(?=\d+\b)/, 'n');
+  // A marker is unique, and services name different places near a boundary.
+  if (ROAD_POSITION_PATTERN.test(street)) {
+    return streetKey;
+  }
+  return place === null ? null : `${normalizeText(place)}|${streetKey}`;
 }
 
 /**

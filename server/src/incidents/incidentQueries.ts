@@ -74,7 +74,7 @@ export async function lockLastReceivedAt(transaction: Database): Promise<Date> {
 
 /**
  * Lists the stored rows that one of `rows` can merge or share an event with,
- * together with the other rows of their events.
+ * together with the later rows of their events, which may have to change event.
  */
 export function listRelatedRows(
   transaction: Database,
@@ -94,6 +94,7 @@ export function listRelatedRows(
     .selectFrom('incidents')
     .selectAll()
     .where('eventId', 'in', eventIds)
+    .where('dispatchedAt', '>=', startTime)
     .orderBy('receivedAt')
     .execute();
 }
