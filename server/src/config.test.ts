@@ -29,6 +29,7 @@ it.each([
   ['PORT', '70000'],
   ['METRICS_PORT', 'http'],
   ['TRUST_PROXY', 'yes'],
+  ['TRUST_PROXY', '10.0.0.0/99'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['RECEPTION_TIMEOUT_MINUTES', '1.5'],
   ['RSS_FEED_URL', 'feed.xml'],

@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
 import * as v from 'valibot';
 import {
   createUrlSchema,
@@ -14,8 +14,12 @@ const portSchema = createIntegerSchema(0, 65_535);
 const PRIVATE_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
 function isAddressRange(range: string): boolean {
-  const address = range.replace(/\/\d{1,3}$/, '');
-  return PRIVATE_RANGE_NAMES.includes(range) || isIP(address) !== 0;
+  const [address = '', prefixLength = '32'] = range.split('/');
+  const prefixSchema = createIntegerSchema(1, isIPv4(address) ? 32 : 128);
+  return (
+    PRIVATE_RANGE_NAMES.includes(range) ||
+    (isIP(address) !== 0 && v.is(prefixSchema, prefixLength))
+  );
 }
 
 /**

@@ -1,3 +1,5 @@
+import { afterEach, jest } from '@jest/globals';
+
 const TEST_TIMEOUT_MS = 60_000;
 
 const cleanups: (() => unknown)[] = [];
