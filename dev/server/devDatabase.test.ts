@@ -1,26 +1,5 @@
-import { Client } from 'pg';
-import { registerCleanup } from '../../server/test/cleanup';
-import { createTemporaryDatabase } from '../../server/test/temporaryDatabase';
 import { prepareReplayDatabase, prepareSampleDatabase } from './devDatabase';
-
-async function runQuery(databaseUrl, statement) {
-  const client = new Client(databaseUrl);
-  await client.connect();
-  return client.query(statement).finally(() => client.end());
-}
-
-/** Creates a database that the dev command does not own. */
-async function createForeignDatabase() {
-  const { url, drop } = await createTemporaryDatabase();
-  const name = new URL(url).pathname.slice(1);
-  registerCleanup(drop);
-  for (const suffix of ['new', 'dev', 'replay']) {
-    registerCleanup(() =>
-      runQuery(url, `DROP DATABASE IF EXISTS ${name}_${suffix} WITH (FORCE)`),
-    );
-  }
-  return { url, name, unusedUrl: url.replace(name, `${name}_new`) };
-}
+import { createForeignDatabase, runQuery } from './foreignDatabase';
 
 describe('prepareSampleDatabase', () => {
   it('creates a missing database', async () => {

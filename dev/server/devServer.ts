@@ -9,7 +9,7 @@ import type { Dataset } from '../preview/protocol';
 import type { ReceiverLineFields } from '../receiver/formatReceiverLine';
 import type { DevConfig } from './devConfig';
 import { postMessages } from './postMessages';
-import { generateLiveMessages } from './sampleTraffic';
+import { getNextSample } from './sampleTraffic';
 
 export interface DevServer {
   apiUrl: string;
@@ -32,11 +32,10 @@ export async function startDevServer(
     pushSenders: { android: pushSender },
     logger,
   });
-  const liveMessages = generateLiveMessages();
   const sendMessages = (messages: ReceiverLineFields[]): Promise<void> =>
     postMessages(apiServer.url, messages, config.INGEST_TOKEN);
-  const sendSample = (): Promise<void> =>
-    sendMessages([liveMessages.next().value]);
+  const sendSample = async (): Promise<void> =>
+    sendMessages([await getNextSample(apiServer.url, new Date())]);
 
   const metroServer = await startMetroServer({ watch: true });
   const previewServer = createPreviewServer({

@@ -1,4 +1,6 @@
+import assert from 'node:assert';
 import { healthSchema } from '@torenwacht/common/health';
+import { incidentSchema } from '@torenwacht/common/incident';
 import { DAY_MS, MINUTE_MS } from '@torenwacht/common/time';
 import * as v from 'valibot';
 import type { ReceiverLineFields } from '../receiver/formatReceiverLine';
@@ -31,11 +33,20 @@ export async function listStartupMessages(
   return [...history, { ...TEST_CALL, time: now }];
 }
 
-/** Cycles through the live samples; each gets the time at which it is taken. */
-export function* generateLiveMessages(): Generator<ReceiverLineFields, never> {
-  while (true) {
-    for (const sample of LIVE_SAMPLES) {
-      yield { ...sample, time: new Date() };
-    }
-  }
+/** Returns the live sample after the newest stored one, also across a restart. */
+export async function getNextSample(
+  apiUrl: string,
+  now: Date,
+): Promise<ReceiverLineFields> {
+  const response = await fetch(`${apiUrl}/incidents?limit=1`);
+  const [newestIncident] = v.parse(
+    v.array(incidentSchema),
+    await response.json(),
+  );
+  const previousIndex = LIVE_SAMPLES.findIndex(
+    ({ text }) => text === newestIncident?.rawText,
+  );
+  const sample = LIVE_SAMPLES[(previousIndex + 1) % LIVE_SAMPLES.length];
+  assert(sample, 'LIVE_SAMPLES must not be empty');
+  return { ...sample, time: now };
 }
