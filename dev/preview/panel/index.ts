@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { formatClockTime } from '@torenwacht/common/time';
 import { STORAGE_NAME } from '../../../src/stores/persistence';
 import { getElement } from '../getElement';
@@ -22,8 +23,9 @@ function launchApp(): void {
   appFrame.src = '/app';
 }
 
-function reinstallApp(dataset: Dataset): void {
-  indexedDB.deleteDatabase(STORAGE_NAME);
+async function reinstallApp(dataset: Dataset): Promise<void> {
+  appFrame.src = 'about:blank';
+  await createAsyncStorage(STORAGE_NAME).clear();
   permissionSetting.writeValue('undetermined');
   localStorage.setItem(DATASET_STORAGE_KEY, dataset.id);
   // A page gets no storage event for its own writes.
@@ -81,7 +83,7 @@ async function startPanel(): Promise<void> {
   if (localStorage.getItem(DATASET_STORAGE_KEY) === dataset.id) {
     launchApp();
   } else {
-    reinstallApp(dataset);
+    await reinstallApp(dataset);
   }
 }
 
