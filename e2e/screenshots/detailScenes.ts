@@ -41,15 +41,8 @@ function createUncachedScene(prepareLaunch: Scene['prepareLaunch']): Scene {
 }
 
 async function openInterstitial(app: AppDriver): Promise<void> {
-  for (const name of [
-    /Harkstede/,
-    'Terug',
-    /Harkstede/,
-    'Terug',
-    /Harkstede/,
-  ]) {
-    await app.tapButton(name);
-  }
+  const card = /Harkstede/;
+  await app.tapButtons([card, 'Terug', card, 'Terug', card]);
   await app.getHeading('Advertentie').waitFor();
 }
 

@@ -1,20 +1,13 @@
-import type { AppDriver } from '../support/appDriver';
 import { pauseClock, type Scene, type Scenes } from './scene';
 
 const SPLASH_ELAPSED_MS = 900;
-
-async function tapButtons(app: AppDriver, names: string[]): Promise<void> {
-  for (const name of names) {
-    await app.tapButton(name);
-  }
-}
 
 function createOnboardingScene(buttonNames: string[]): Scene {
   return {
     onboarding: null,
     async reachState(app) {
       await app.getButton('Volgende').waitFor();
-      await tapButtons(app, buttonNames);
+      await app.tapButtons(buttonNames);
     },
   };
 }
@@ -38,7 +31,7 @@ export const LAUNCH_SCENES: Scenes = {
   'onboarding-3-chosen': {
     onboarding: null,
     async reachState(app) {
-      await tapButtons(app, ['Volgende', 'Later', 'Kies je plaats']);
+      await app.tapButtons(['Volgende', 'Later', 'Kies je plaats']);
       await app.typeText('Winsum');
       await app.toggleCheckbox('Winsum');
     },

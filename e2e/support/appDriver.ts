@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import type { Subscription } from '@torenwacht/common/subscription';
 import type { Locator, Page } from 'playwright-core';
 
 type TabName = 'Live' | 'Zoeken' | 'Favorieten' | 'Instellingen';
@@ -27,12 +27,22 @@ export class AppDriver {
     return this.page.getByText(text).filter({ visible: true });
   }
 
+  getSelectedTab(name: TabName): Locator {
+    return this.page.getByRole('tab', { name, selected: true });
+  }
+
   getNotification(): Locator {
     return this.page.getByRole('region', { name: 'Systeemmelding' });
   }
 
   async tapButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).first().click();
+  }
+
+  async tapButtons(names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) {
+      await this.tapButton(name);
+    }
   }
 
   async toggleSwitch(name: string): Promise<void> {
@@ -96,35 +106,31 @@ export class AppDriver {
     await this.page.context().setOffline(isOffline);
   }
 
-  /** Resolves once the server has stored a subscription with `fields`. */
-  async waitForSubscription(fields: object = {}): Promise<void> {
-    await this.page.waitForResponse(response => {
-      if (response.request().method() !== 'PUT' || !response.ok()) {
-        return false;
-      }
-      const subscription = response.request().postDataJSON();
-      return isDeepStrictEqual(subscription, { ...subscription, ...fields });
-    });
-  }
-
-  async answerPermissionPage(answer: PermissionAnswer): Promise<void> {
-    if (answer === 'Later') {
-      return this.tapButton(answer);
-    }
-    await this.tapButton('Meldingen toestaan');
-    await Promise.all([
-      answer === 'Toestaan' && this.waitForSubscription(),
-      this.tapButton(answer),
-    ]);
-    await this.tapButton('Volgende');
+  /** Resolves once the server has stored a subscription that `isExpected`. */
+  async waitForSubscription(
+    isExpected: (subscription: Subscription) => boolean = () => true,
+  ): Promise<void> {
+    await this.page.waitForResponse(
+      response =>
+        response.request().method() === 'PUT' &&
+        response.ok() &&
+        isExpected(response.request().postDataJSON()),
+    );
   }
 
   async completeOnboarding(answer: PermissionAnswer = 'Later'): Promise<void> {
     await this.tapButton('Volgende');
-    await this.answerPermissionPage(answer);
+    await this.tapButtons(
+      answer === 'Later'
+        ? [answer]
+        : ['Meldingen toestaan', answer, 'Volgende'],
+    );
     await this.getButton('Kies je plaats').waitFor();
     await this.tapButton('Later');
-    await this.tapButton('Begrepen');
+    await Promise.all([
+      answer === 'Toestaan' && this.waitForSubscription(),
+      this.tapButton('Begrepen'),
+    ]);
     await this.page.getByRole('tablist').waitFor();
   }
 }
