@@ -28,7 +28,7 @@ it('shows a toast', () => {
 });
 
 it('shows a banner with the time of the last fetch', () => {
-  expectText('Geen verbinding. Bijgewerkt vandaag 15:00.');
+  expectText('Geen verbinding. Bijgewerkt om 15:00.');
 });
 
 it('fetches the missed incidents on reconnecting, without duplicates', async () => {

@@ -41,10 +41,7 @@ export default function DetailScreen({
     return (
       <ScrollContent>
         {status === 'failed' ? (
-          <OfflineState
-            title={t('detail.offlineTitle')}
-            body={t('detail.offlineBody')}
-          />
+          <OfflineState body={t('detail.offlineBody')} />
         ) : (
           <EmptyState
             icon="archive-clock-outline"

@@ -6,11 +6,10 @@ import Screen from '../components/base/Screen';
 import ScrollContent from '../components/base/ScrollContent';
 import TitleBar from '../components/base/TitleBar';
 import AddFavoriteSheet from '../components/favorites/AddFavoriteSheet';
-import FavoriteSection from '../components/favorites/FavoriteSection';
+import FavoriteList from '../components/favorites/FavoriteList';
 import FavoritesOnlyPanel from '../components/favorites/FavoritesOnlyPanel';
 import { useHasFavorites } from '../stores/favoriteStore';
 import { useSettingsStore } from '../stores/settingsStore';
-import { FAVORITE_TYPES } from '../types/favorite';
 
 export default function FavoritesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,11 +32,11 @@ export default function FavoritesScreen(): ReactNode {
         </TitleBar>
       }
     >
-      <ScrollContent>
-        {(hasFavorites || favoritesOnly) && <FavoritesOnlyPanel />}
-        {hasFavorites ? (
-          FAVORITE_TYPES.map(type => <FavoriteSection key={type} type={type} />)
-        ) : (
+      {hasFavorites ? (
+        <FavoriteList />
+      ) : (
+        <ScrollContent>
+          {favoritesOnly && <FavoritesOnlyPanel />}
           <EmptyState
             icon="star-outline"
             title={t('favorites.emptyTitle')}
@@ -48,8 +47,8 @@ export default function FavoritesScreen(): ReactNode {
               onPress: openSheet,
             }}
           />
-        )}
-      </ScrollContent>
+        </ScrollContent>
+      )}
       {isSheetOpen && (
         <AddFavoriteSheet onClose={() => setIsSheetOpen(false)} />
       )}

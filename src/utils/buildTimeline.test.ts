@@ -38,3 +38,26 @@ it.each([
 ])('describes vehicles %j as "%s"', (vehicleNumbers, expectedText) => {
   expect(buildLatestEntry({ vehicleNumbers }).description).toBe(expectedText);
 });
+
+it('names only the level that rose', () => {
+  const entry = buildLatestEntry(
+    { escalationLevel: 'large', gripLevel: 1 },
+    { escalationLevel: 'large' },
+  );
+
+  expect(entry.title).toBe('Opgeschaald naar GRIP 1');
+});
+
+it('counts the vehicles after the third', () => {
+  const vehicleNumbers = [
+    '09-0001',
+    '09-0002',
+    '09-0003',
+    '09-0004',
+    '09-0005',
+  ];
+
+  expect(buildLatestEntry({ vehicleNumbers }).description).toBe(
+    '09-0001, 09-0002, 09-0003 en 2 meer',
+  );
+});

@@ -18,6 +18,8 @@ export interface TimelineEntry {
   description: string;
 }
 
+const MAX_VEHICLE_NAME_COUNT = 3;
+
 function listCodes({ vehicleNumbers, capcodes }: Incident): string[] {
   return vehicleNumbers.length > 0 ? vehicleNumbers : capcodes;
 }
@@ -35,7 +37,10 @@ function getTitle(
     return i18n.t('timeline.firstAlarm');
   }
   if (isEscalation(incident, earlierIncidents)) {
-    const level = listEscalationLabels(incident).join(', ');
+    const earlierLabels = earlierIncidents.flatMap(listEscalationLabels);
+    const level = listEscalationLabels(incident)
+      .filter(label => !earlierLabels.includes(label))
+      .join(', ');
     return i18n.t('timeline.escalation', { level });
   }
   if (hasHelicopter(incident, unitIndex)) {
@@ -67,7 +72,11 @@ function getDescription(incident: Incident, unitIndex: UnitIndex): string {
   const vehicleNames = decodeUnits(incident, unitIndex)
     .filter(({ codeType }) => codeType === 'vehicleNumber')
     .map(formatVehicleName);
-  return vehicleNames.join(', ') || incident.readableText;
+  const names = vehicleNames.slice(0, MAX_VEHICLE_NAME_COUNT).join(', ');
+  const count = vehicleNames.length - MAX_VEHICLE_NAME_COUNT;
+  return count > 0
+    ? i18n.t('timeline.moreVehicles', { names, count })
+    : names || incident.readableText;
 }
 
 /** Describes each message of one event. Input and output are newest first. */

@@ -17,3 +17,11 @@ it.each([
 
   expect(listDistinctUnits(incident, unitIndex)).toHaveLength(expectedCount);
 });
+
+it('lists unknown codes after the known units', () => {
+  const incident = buildIncident({ vehicleNumbers: ['03-9999', '01-0001'] });
+
+  const codes = listDistinctUnits(incident, unitIndex).map(({ code }) => code);
+
+  expect(codes).toEqual(['01-0001', '03-9999']);
+});

@@ -9,7 +9,7 @@ import AppText from '../base/AppText';
 const SEGMENTS = [
   { decision: 'audible', color: 'accent' },
   { decision: 'silent', color: 'textSecondary' },
-  { decision: 'none', color: 'border' },
+  { decision: 'none', color: 'controlTrack' },
 ] as const;
 
 /** Shows what the current settings would have done with last week's messages. */

@@ -4,21 +4,17 @@ import { useManualRefresh } from '../../hooks/useManualRefresh';
 import EmptyState from './EmptyState';
 
 interface OfflineStateProps {
-  title: string;
   body: string;
 }
 
 /** Its button polls the server; a successful poll also repeats failed requests. */
-export default function OfflineState({
-  title,
-  body,
-}: OfflineStateProps): ReactNode {
+export default function OfflineState({ body }: OfflineStateProps): ReactNode {
   const { t } = useTranslation();
   const { isRefreshing, refreshIncidents } = useManualRefresh();
   return (
     <EmptyState
       icon="wifi-off"
-      title={title}
+      title={t('common.offline')}
       body={body}
       action={{
         label: t('common.retry'),

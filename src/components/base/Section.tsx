@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import AppText from './AppText';
+import SectionHeading from './SectionHeading';
 
 interface SectionProps {
   title: string;
@@ -15,14 +15,9 @@ export default function Section({
   footnote,
   children,
 }: SectionProps): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.section}>
-      <View style={styles.heading}>
-        <AppText role="heading" variant="capitals">
-          {title}
-        </AppText>
-      </View>
+      <SectionHeading title={title} />
       {children}
       {footnote !== undefined && (
         <AppText variant="caption" color="textSecondary">
@@ -33,11 +28,6 @@ export default function Section({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   section: { gap: layout.cardGap },
-  heading: {
-    paddingLeft: 10,
-    borderLeftWidth: 3,
-    borderLeftColor: colors.accent,
-  },
-}));
+});

@@ -3,9 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore } from '../../stores/toastStore';
-import { darkTheme, shadows } from '../../theme/colors';
+import { darkTheme, lightTheme, shadows } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layout } from '../../theme/layout';
+import { ThemeOverrideContext, useTheme } from '../../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -13,16 +14,20 @@ import Touchable from './Touchable';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 /** Clears both the tab bar and Detail's button bar. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 74;
+const MIN_BOTTOM_INSET = 10;
 
 const ICONS = {
-  success: { name: 'check-circle', color: darkTheme.tints.green.text },
-  error: { name: 'alert-circle', color: darkTheme.tints.red.text },
+  success: { name: 'check-circle', tint: 'green' },
+  error: { name: 'alert-circle', tint: 'red' },
 } as const;
 
 export default function ToastHost(): ReactNode {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  // The toast is dark on a light screen and light on a dark one.
+  const inverseTheme = useTheme().isDark ? lightTheme : darkTheme;
+  const bottom =
+    Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_INSET) + BOTTOM_OFFSET;
   const toast = useToastStore(state => state.toast);
 
   useEffect(() => {
@@ -41,32 +46,38 @@ export default function ToastHost(): ReactNode {
   const { type, message, action } = toast;
   return (
     <Animated.View entering={FadeInDown} style={[styles.toast, { bottom }]}>
-      <Icon {...ICONS[type]} size={20} />
-      <AppText variant="bodyStrong" color="white" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-        >
-          <AppText
-            variant="label"
-            color="accent"
-            maxFontSizeMultiplier={layout.compactFontScale}
+      <ThemeOverrideContext value={inverseTheme}>
+        <Icon
+          name={ICONS[type].name}
+          color={inverseTheme.tints[ICONS[type].tint].text}
+          size={20}
+        />
+        <AppText variant="bodyStrong" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
           >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+            <AppText
+              variant="label"
+              color="accentText"
+              maxFontSizeMultiplier={layout.compactFontScale}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </ThemeOverrideContext>
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ tints }) => ({
   toast: {
     position: 'absolute',
     left: layout.screenPadding,
@@ -76,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 12,
     paddingHorizontal: layout.cardPadding,
     borderRadius: layout.radius,
-    backgroundColor: colors.surfaceStrong,
+    backgroundColor: tints.inverse.background,
     boxShadow: shadows.floating,
   },
   message: { flex: 1, paddingVertical: layout.cardPadding },

@@ -41,7 +41,7 @@ export default function DetailHero({ incident }: DetailHeroProps): ReactNode {
         <Icon
           name={getIncidentIcon(incident)}
           color={colors.white}
-          size={140}
+          size={112}
         />
       </View>
       <View style={styles.content}>
@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     alignItems: 'flex-end',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: 8,
     overflow: 'hidden',
     opacity: 0.13,
   },

@@ -2,6 +2,7 @@ import type { Incident } from '@torenwacht/common/incident';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layout } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
@@ -19,6 +20,7 @@ interface MapPlaceholderProps {
 }
 
 const PROVINCE_SIZE = 164;
+const NARROW_PROVINCE_SIZE = 136;
 const PROVINCE_MARGIN = 8;
 
 /** Stands in for the map tiles without a token, while loading and on failure. */
@@ -30,17 +32,25 @@ export default function MapPlaceholder({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View testID="map-placeholder" style={styles.container}>
       <View style={styles.province}>
-        <ProvinceMap size={PROVINCE_SIZE}>
+        <ProvinceMap size={isNarrow ? NARROW_PROVINCE_SIZE : PROVINCE_SIZE}>
           <MapAnchor coordinates={location}>
             <PulseDot size={15} color={pinColor} outlineColor={colors.white} />
           </MapAnchor>
         </ProvinceMap>
       </View>
       <View style={styles.texts}>
-        {place !== null && <AppText variant="header">{place}</AppText>}
+        {place !== null && (
+          <AppText
+            variant="header"
+            maxFontSizeMultiplier={layout.compactFontScale}
+          >
+            {place}
+          </AppText>
+        )}
         {municipality !== null && (
           <AppText variant="caption" color="textSecondary">
             {t('incident.municipality', { municipality })}

@@ -32,7 +32,7 @@ export default function TimelineRow({
       </View>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{entry.title}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+        <AppText variant="caption" color="textSecondary">
           {entry.description}
         </AppText>
       </View>

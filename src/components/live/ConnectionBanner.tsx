@@ -1,3 +1,4 @@
+import { formatClockTime } from '@torenwacht/common/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTodayNumber } from '../../stores/clockStore';
@@ -6,7 +7,7 @@ import {
   useIsOffline,
   useIsReceptionDown,
 } from '../../stores/connectionStore';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatDayAndTime, getDayNumber } from '../../utils/formatTime';
 import Banner from '../base/Banner';
 
 /** Says why the list may be out of date, if it may be. */
@@ -17,14 +18,19 @@ export default function ConnectionBanner(): ReactNode {
   const succeededAt = useConnectionStore(state => state.lastPollSucceededAt);
   const todayNumber = useTodayNumber();
 
+  function getOfflineMessage(): string {
+    if (succeededAt === null) {
+      return t('live.offline');
+    }
+    return getDayNumber(succeededAt) === todayNumber
+      ? t('live.offlineSinceToday', { time: formatClockTime(succeededAt) })
+      : t('live.offlineSince', {
+          time: formatDayAndTime(succeededAt, todayNumber),
+        });
+  }
+
   if (isOffline) {
-    const message =
-      succeededAt === null
-        ? t('live.offline')
-        : t('live.offlineSince', {
-            time: formatDayAndTime(succeededAt, todayNumber),
-          });
-    return <Banner icon="wifi-off" message={message} />;
+    return <Banner icon="wifi-off" message={getOfflineMessage()} />;
   }
   return (
     isReceptionDown && (

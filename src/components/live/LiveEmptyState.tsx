@@ -28,7 +28,7 @@ export default function LiveEmptyState(): ReactNode {
     );
   }
   if (isOffline) {
-    return <OfflineState title={title} body={t('live.emptyOfflineBody')} />;
+    return <OfflineState body={t('live.emptyOfflineBody')} />;
   }
   return (
     <EmptyState

@@ -22,7 +22,7 @@ export default {
     onlyWithoutFavorites: 'Zonder favorieten krijg je geen enkel alarm',
     onlyMajorIncidents:
       'Zonder favorieten krijg je alleen alarm bij grote incidenten',
-    onlyWithoutPush: 'Pushmeldingen staan nu uit',
+    onlyWithoutPush: 'Je krijgt nu geen pushmeldingen',
   },
   addSheet: {
     title: 'Favoriet toevoegen',
@@ -36,7 +36,7 @@ export default {
       municipality: 'Zoek een gemeente',
       station: 'Zoek een kazerne',
     },
-    allPlaces: 'Alle {{count}} plaatsen',
+    allPlaces: '{{count}} plaatsen',
     empty: 'Niets gevonden voor ‘{{query}}’ in de provincie Groningen.',
   },
   history: {

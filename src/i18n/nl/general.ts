@@ -12,6 +12,7 @@ export default {
     close: 'Sluiten',
     clear: 'Wissen',
     retry: 'Opnieuw proberen',
+    offline: 'Geen verbinding',
     connectionFailed: 'Verbinding mislukt',
     saveFailed: 'Opslaan op dit toestel is mislukt',
   },

@@ -32,6 +32,7 @@ export default {
     loading: 'Meldingen laden',
     offline: 'Geen verbinding.',
     offlineSince: 'Geen verbinding. Bijgewerkt {{time}}.',
+    offlineSinceToday: 'Geen verbinding. Bijgewerkt om {{time}}.',
     receptionDown:
       'Storing in de P2000-ontvangst. Er kunnen meldingen ontbreken.',
     newIncidents_one: '{{count}} nieuwe melding',
@@ -88,7 +89,6 @@ export default {
     },
     rawText: 'Origineel bericht',
     loading: 'Melding laden',
-    offlineTitle: 'Geen verbinding',
     offlineBody:
       'Deze melding staat niet op je toestel. Controleer je verbinding en probeer het opnieuw.',
     missingTitle: 'Niet meer beschikbaar',
@@ -102,6 +102,7 @@ export default {
     helicopter: 'Helikopter opgeroepen',
     addedUnits: 'Extra eenheden',
     repeatedAlarm: 'Opnieuw gealarmeerd',
+    moreVehicles: '{{names}} en {{count}} meer',
     cancellationNote: 'Dit kan voor één eenheid gelden',
     addedService: {
       fire: 'Brandweer gealarmeerd',

@@ -14,7 +14,7 @@ export default {
     toneFailed: 'De alarmtoon kan niet worden afgespeeld',
     refresh: 'Verversen',
     refreshLabel: 'Nieuwe meldingen ophalen',
-    refreshNote: 'Pushmeldingen komen altijd direct binnen.',
+    refreshNote: 'Dit geldt voor de lijst. Pushmeldingen wachten hier niet op.',
     refreshSeconds: 'elke {{count}} s',
     refreshMinutes_one: 'elke minuut',
     refreshMinutes_other: 'elke {{count}} min',
