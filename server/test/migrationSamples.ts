@@ -1,4 +1,29 @@
-const TIME = '2026-01-01T12:00:00Z';
+const TIME = '2026-01-01T12:00:00.000Z';
+
+export const SAMPLE_INCIDENT = {
+  id: 'incident-1',
+  eventId: 'incident-1',
+  receivedAt: TIME,
+  dispatchedAt: TIME,
+  rawText: 'BR Haren',
+  readableText: 'Brand',
+  service: 'fire',
+  priority: null,
+  incidentType: 'outdoorFire',
+  messageType: 'dispatch',
+  escalationLevel: null,
+  gripLevel: null,
+  place: 'Haren',
+  municipality: 'Groningen',
+  street: null,
+  siteName: null,
+  isOutsideProvince: false,
+  lat: 53.172,
+  lon: 6.606,
+  locationPrecision: 'place',
+  capcodes: ['0401998'],
+  vehicleNumbers: [],
+};
 
 /**
  * One row for each table, as the server stored it after the named migration.
@@ -14,27 +39,15 @@ export const SAMPLE_ROWS_BY_MIGRATION: Record<
       event_id: 'incident-1',
       received_at: TIME,
       dispatched_at: TIME,
-      raw_text: 'P 2 BNN-02 BR buiten Tammingasingel Winsum Gr 011532',
-      readable_text: 'Buitenbrand',
-      service: 'fire',
-      priority: 2,
-      incident_type: 'outdoorFire',
-      message_type: 'dispatch',
-      place: 'Winsum',
-      municipality: 'Het Hogeland',
-      street: 'Tammingasingel',
-      is_outside_province: false,
-      lat: 53.3316,
-      lon: 6.5221,
-      location_precision: 'street',
-      capcodes: [],
-      vehicle_numbers: ['01-1532'],
+      search_text: 'haren brand br haren',
+      search_grams: [
+        12416, 12526, 12530, 12544, 12658, 12800, 12928, 13038, 13312, 13409,
+        14080, 14180, 14592, 14689, 14693,
+      ],
       source: 'receiver',
       frame: '14.116',
-      text_key: 'p 2 bnn-02 br buiten tammingasingel winsum gr 011532',
-      location_key: 'winsum|tammingasingel',
-      search_text:
-        'winsum buitenbrand p 2 bnn-02 br buiten tammingasingel winsum gr 011532',
+      text_key: 'br haren',
+      document: SAMPLE_INCIDENT,
     },
   },
   '002_sources': {
@@ -92,5 +105,4 @@ export const SAMPLE_ROWS_BY_MIGRATION: Record<
       last_reported_at: TIME,
     },
   },
-  '006_searchGrams': {},
 };

@@ -1,15 +1,18 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 import type { AdReportRow } from '../ads/adReportQueries';
-import type { IncidentRow, IncidentStateRow } from '../incidents/incidentRow';
+import type {
+  IncidentStateTable,
+  IncidentTable,
+} from '../incidents/incidentTables';
 import type { SourceTables } from '../ingest/sourceTables';
 import type { ImportedUnitTable } from '../units/unitQueries';
 import type { FailingPushPlatformRow } from '../push/failingPlatforms';
 import type { SubscriptionRow } from '../subscriptions/subscriptionRow';
 
 export interface Tables extends SourceTables {
-  incidents: IncidentRow;
-  incidentState: IncidentStateRow;
+  incidents: IncidentTable;
+  incidentState: IncidentStateTable;
   subscriptions: SubscriptionRow;
   failingPushPlatforms: FailingPushPlatformRow;
   importedUnits: ImportedUnitTable;

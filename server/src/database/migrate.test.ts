@@ -1,8 +1,12 @@
+import { incidentSchema } from '@torenwacht/common/incident';
 import type { Pool } from 'pg';
-import { buildIncident } from '../../../dev/fixtures/buildIncident';
+import * as v from 'valibot';
 import { createFakeClock } from '../../test/fakeClock';
 import { BASE_TIME } from '../../test/incidentStore';
-import { SAMPLE_ROWS_BY_MIGRATION } from '../../test/migrationSamples';
+import {
+  SAMPLE_INCIDENT,
+  SAMPLE_ROWS_BY_MIGRATION,
+} from '../../test/migrationSamples';
 import {
   connectTestDatabase,
   createEmptyTestDatabase,
@@ -74,9 +78,7 @@ describe.each(MIGRATION_NAMES)('an upgrade from %s', name => {
 
     const clock = createFakeClock(BASE_TIME);
     const { server } = await createTestServer({ testDatabase, clock });
-    const response = await server.inject('/incidents?q=br+winsum');
-    expect(response.json()).toEqual([
-      buildIncident({ dispatchedAt: BASE_TIME }),
-    ]);
+    const response = await server.inject('/incidents?q=br+haren');
+    expect(response.json()).toEqual([v.parse(incidentSchema, SAMPLE_INCIDENT)]);
   });
 });

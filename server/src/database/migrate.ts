@@ -6,7 +6,6 @@ import * as sources from './migrations/002_sources';
 import * as units from './migrations/003_units';
 import * as subscriptions from './migrations/004_subscriptions';
 import * as adReports from './migrations/005_adReports';
-import * as searchGrams from './migrations/006_searchGrams';
 
 /** Applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -15,7 +14,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003_units': units,
   '004_subscriptions': subscriptions,
   '005_adReports': adReports,
-  '006_searchGrams': searchGrams,
 };
 
 /**

@@ -4,5 +4,7 @@ export function getDispatchGapMs(
   first: IncidentRow,
   second: IncidentRow,
 ): number {
-  return Math.abs(first.dispatchedAt.getTime() - second.dispatchedAt.getTime());
+  return Math.abs(
+    Date.parse(first.dispatchedAt) - Date.parse(second.dispatchedAt),
+  );
 }

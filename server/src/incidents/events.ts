@@ -40,7 +40,7 @@ export function findEventIds(
         storedRow.locationKey === row.locationKey &&
         getDispatchGapMs(storedRow, row) <= EVENT_WINDOW_MS,
     )
-    .sort((a, b) => a.dispatchedAt.getTime() - b.dispatchedAt.getTime())
+    .sort((a, b) => Date.parse(a.dispatchedAt) - Date.parse(b.dispatchedAt))
     .map(({ eventId }) => eventId);
   return [...new Set(eventIds)];
 }

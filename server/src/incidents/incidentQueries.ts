@@ -1,15 +1,14 @@
-import { incidentSchema, type Incident } from '@torenwacht/common/incident';
-import { sql } from 'kysely';
-import * as v from 'valibot';
-import type { Database } from '../database/database';
+import type { Incident } from '@torenwacht/common/incident';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../database/database';
 import { splitIntoChunks } from '../splitIntoChunks';
 import { EVENT_WINDOW_MS } from './events';
-import { toIncident, type IncidentRow } from './incidentRow';
+import type { IncidentRow } from './incidentRow';
+import { toColumnValues } from './incidentTables';
 import { buildSearchCondition } from './searchCondition';
 
 /** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
 const INSERT_ROW_COUNT = 500;
-const INCIDENT_COLUMNS = v.keyof(incidentSchema).options;
 
 export interface IncidentFilter {
   /** Only incidents with a later `receivedAt`. */
@@ -20,12 +19,17 @@ export interface IncidentFilter {
   limit: number;
 }
 
-/** Lists the matching incidents, the newest `receivedAt` first. */
-export async function listIncidents(
+export interface SerializedIncident {
+  json: string;
+  receivedAtMs: number;
+}
+
+/** Selects the matching incidents, the newest `receivedAt` first. */
+function buildListQuery(
   database: Database,
   { since, eventId, searchTerms = [], limit }: IncidentFilter,
-): Promise<Incident[]> {
-  let query = database.selectFrom('incidents').select(INCIDENT_COLUMNS);
+): SelectQueryBuilder<Tables, 'incidents', object> {
+  let query = database.selectFrom('incidents');
   if (since !== undefined) {
     query = query.where('receivedAt', '>', since);
   }
@@ -35,8 +39,38 @@ export async function listIncidents(
   for (const term of searchTerms) {
     query = query.where(buildSearchCondition(term));
   }
-  const rows = await query.orderBy('receivedAt', 'desc').limit(limit).execute();
-  return rows.map(toIncident);
+  return query.orderBy('receivedAt', 'desc').limit(limit);
+}
+
+export async function listIncidents(
+  database: Database,
+  filter: IncidentFilter,
+): Promise<Incident[]> {
+  const rows = await buildListQuery(database, filter)
+    .select('document')
+    .execute();
+  return rows.map(({ document }) => document);
+}
+
+export function listSerializedIncidents(
+  database: Database,
+  filter: IncidentFilter,
+): Promise<SerializedIncident[]> {
+  // The subquery keeps the conversions off the rows beyond the limit.
+  const page = buildListQuery(database, filter).select([
+    'document',
+    'receivedAt',
+  ]);
+  return database
+    .selectFrom(page.as('page'))
+    .select([
+      sql<string>`document::text`.as('json'),
+      sql<number>`round(date_part('epoch', received_at) * 1000)`.as(
+        'receivedAtMs',
+      ),
+    ])
+    .orderBy('receivedAt', 'desc')
+    .execute();
 }
 
 export async function findIncident(
@@ -45,10 +79,10 @@ export async function findIncident(
 ): Promise<Incident | null> {
   const row = await database
     .selectFrom('incidents')
-    .select(INCIDENT_COLUMNS)
+    .select('document')
     .where('id', '=', id)
     .executeTakeFirst();
-  return row ? toIncident(row) : null;
+  return row?.document ?? null;
 }
 
 export async function getIncidentRevision(database: Database): Promise<string> {
@@ -76,11 +110,11 @@ export async function lockLastReceivedAt(transaction: Database): Promise<Date> {
  * Lists the stored rows that one of `rows` can merge or share an event with,
  * together with the later rows of their events, which may have to change event.
  */
-export function listRelatedRows(
+export async function listRelatedRows(
   transaction: Database,
   rows: IncidentRow[],
 ): Promise<IncidentRow[]> {
-  const timesMs = rows.map(row => row.dispatchedAt.getTime());
+  const timesMs = rows.map(row => Date.parse(row.dispatchedAt));
   const startTime = new Date(Math.min(...timesMs) - EVENT_WINDOW_MS);
   const endTime = new Date(Math.max(...timesMs) + EVENT_WINDOW_MS);
   const eventIds = sql<string>`(
@@ -90,13 +124,17 @@ export function listRelatedRows(
         OR text_key = ANY(${rows.map(row => row.textKey)})
         OR location_key = ANY(${rows.map(row => row.locationKey)}))
   )`;
-  return transaction
+  const relatedRows = await transaction
     .selectFrom('incidents')
-    .selectAll()
+    .select(['document', 'source', 'frame', 'textKey', 'locationKey'])
     .where('eventId', 'in', eventIds)
     .where('dispatchedAt', '>=', startTime)
     .orderBy('receivedAt')
     .execute();
+  return relatedRows.map(({ document, ...matchingFields }) => ({
+    ...document,
+    ...matchingFields,
+  }));
 }
 
 /** Inserts or replaces `rows`, which are in ascending `receivedAt` order. */
@@ -109,18 +147,21 @@ export async function saveRows(
     return;
   }
   const replacements = Object.fromEntries(
-    Object.keys(lastRow).map(column => [column, sql.ref(`excluded.${column}`)]),
+    Object.keys(toColumnValues(lastRow)).map(column => [
+      column,
+      sql.ref(`excluded.${column}`),
+    ]),
   );
   for (const chunk of splitIntoChunks(rows, INSERT_ROW_COUNT)) {
     await transaction
       .insertInto('incidents')
-      .values(chunk)
+      .values(chunk.map(toColumnValues))
       .onConflict(conflict => conflict.column('id').doUpdateSet(replacements))
       .execute();
   }
   await transaction
     .updateTable('incidentState')
-    .set({ lastReceivedAt: lastRow.receivedAt })
+    .set({ lastReceivedAt: new Date(lastRow.receivedAt) })
     .execute();
 }
 

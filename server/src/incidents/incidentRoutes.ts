@@ -9,7 +9,7 @@ import type { Database } from '../database/database';
 import { errorSchema, HttpError } from '../http/errors';
 import type { RoutePlugin } from '../http/typeProvider';
 import { createIntegerSchema } from '../validation';
-import { findIncident, listIncidents } from './incidentQueries';
+import { findIncident, listSerializedIncidents } from './incidentQueries';
 import { createPollCache } from './pollCache';
 
 const DEFAULT_LIMIT = '100';
@@ -49,13 +49,19 @@ const listQuerySchema = v.object({
   eventId: v.optional(idSchema),
 });
 
+interface ListRoute {
+  Querystring: v.InferOutput<typeof listQuerySchema>;
+  /** The JSON text of the list. */
+  Reply: string;
+}
+
 export const incidentRoutes: RoutePlugin<{ database: Database }> = async (
   server,
   { database },
 ) => {
   const pollCache = createPollCache(database);
 
-  server.get(
+  server.get<ListRoute>(
     '/incidents',
     {
       schema: {
@@ -64,13 +70,16 @@ export const incidentRoutes: RoutePlugin<{ database: Database }> = async (
         response: { 200: v.array(incidentSchema), 400: errorSchema },
       },
     },
-    async request => {
+    async (request, reply) => {
       const { since, limit, eventId, q = '' } = request.query;
       const searchTerms = splitSearchTerms(q);
       const isPoll = searchTerms.length === 0 && eventId === undefined;
-      return isPoll
-        ? pollCache.listIncidents({ since, limit })
-        : listIncidents(database, { since, limit, eventId, searchTerms });
+      const filter = { since, limit, eventId, searchTerms };
+      const incidents = isPoll
+        ? await pollCache.listIncidents(filter)
+        : await listSerializedIncidents(database, filter);
+      reply.type('application/json; charset=utf-8');
+      return `[${incidents.map(({ json }) => json).join(',')}]`;
     },
   );
 

@@ -7,7 +7,7 @@ import {
   saveRows,
 } from './incidentQueries';
 import {
-  toIncident,
+  splitIncidentRow,
   toIncidentRow,
   type IncidentRow,
   type ParsedMessage,
@@ -54,7 +54,7 @@ export function createIncidentWriter({
     );
     return rows.map((row, index) => ({
       ...row,
-      receivedAt: new Date(firstTimeMs + index),
+      receivedAt: new Date(firstTimeMs + index).toISOString(),
     }));
   }
 
@@ -69,8 +69,8 @@ export function createIncidentWriter({
       if (!previousRow || row.capcodes.length > previousRow.capcodes.length) {
         await deliveryQueue.queueDelivery(
           transaction,
-          toIncident(row),
-          previousRow ? toIncident(previousRow) : null,
+          splitIncidentRow(row).incident,
+          previousRow ? splitIncidentRow(previousRow).incident : null,
         );
       }
     }

@@ -1,16 +1,17 @@
-import { MAX_INCIDENT_COUNT, type Incident } from '@torenwacht/common/incident';
+import { MAX_INCIDENT_COUNT } from '@torenwacht/common/incident';
 import { coalesceCalls } from '../coalesceCalls';
 import type { Database } from '../database/database';
 import {
   getIncidentRevision,
-  listIncidents,
+  listSerializedIncidents,
   type IncidentFilter,
+  type SerializedIncident,
 } from './incidentQueries';
 
 type PollFilter = Pick<IncidentFilter, 'since' | 'limit'>;
 
 export interface PollCache {
-  listIncidents(filter: PollFilter): Promise<Incident[]>;
+  listIncidents(filter: PollFilter): Promise<SerializedIncident[]>;
 }
 
 /**
@@ -20,13 +21,13 @@ export interface PollCache {
  */
 export function createPollCache(database: Database): PollCache {
   let cachedRevision: string | null = null;
-  let cachedIncidents: Incident[] = [];
+  let cachedIncidents: SerializedIncident[] = [];
 
   const getNewestIncidents = coalesceCalls(async () => {
     // A commit between the two queries only causes one more reload.
     const revision = await getIncidentRevision(database);
     if (revision !== cachedRevision) {
-      cachedIncidents = await listIncidents(database, {
+      cachedIncidents = await listSerializedIncidents(database, {
         limit: MAX_INCIDENT_COUNT,
       });
       cachedRevision = revision;
@@ -39,8 +40,7 @@ export function createPollCache(database: Database): PollCache {
       const incidents = await getNewestIncidents();
       const sinceMs = since?.getTime() ?? -Infinity;
       const endIndex = incidents.findIndex(
-        ({ receivedAt }, index) =>
-          index === limit || Date.parse(receivedAt) <= sinceMs,
+        ({ receivedAtMs }, index) => index === limit || receivedAtMs <= sinceMs,
       );
       return endIndex === -1 ? incidents : incidents.slice(0, endIndex);
     },

@@ -9,33 +9,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       event_id text NOT NULL,
       received_at timestamptz(3) NOT NULL UNIQUE,
       dispatched_at timestamptz(3) NOT NULL,
-      raw_text text NOT NULL,
-      readable_text text NOT NULL,
-      service text NOT NULL,
-      priority smallint,
-      incident_type text NOT NULL,
-      message_type text NOT NULL,
-      escalation_level text,
-      grip_level smallint,
-      place text,
-      municipality text,
-      street text,
-      site_name text,
-      is_outside_province boolean NOT NULL,
-      lat double precision,
-      lon double precision,
-      location_precision text,
-      capcodes text[] NOT NULL,
-      vehicle_numbers text[] NOT NULL,
+      search_text text NOT NULL,
+      search_grams smallint[] NOT NULL,
       source text NOT NULL,
       frame text,
       text_key text NOT NULL,
       location_key text,
-      search_text text NOT NULL
+      document json NOT NULL
     );
+    -- With the default, a small town looks common enough to skip the index.
+    ALTER TABLE incidents ALTER COLUMN search_text SET STATISTICS 2000;
     CREATE INDEX ON incidents (dispatched_at);
     CREATE INDEX ON incidents (event_id);
     CREATE INDEX ON incidents USING gin (search_text gin_trgm_ops);
+    CREATE INDEX ON incidents USING gin (search_grams);
 
     CREATE TABLE incident_state (
       is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
