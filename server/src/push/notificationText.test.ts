@@ -22,8 +22,9 @@ it.each<[Partial<Incident>, string]>([
     { escalationLevel: 'large', gripLevel: 1 },
     'Prio 1 · Woningbrand · grote brand · GRIP 1',
   ],
-  [{ messageType: 'cancellation' }, 'Alarm ingetrokken · Woningbrand'],
+  [{ messageType: 'cancellation' }, 'Ingetrokken · Woningbrand'],
   [{ messageType: 'exercise' }, 'Oefening · Woningbrand'],
+  [{ messageType: 'exercise', readableText: 'Oefening' }, 'Oefening'],
   [{ messageType: 'test' }, 'Test · Woningbrand'],
 ])('formats the title for %j as "%s"', (overrides, expected) => {
   expect(formatNotificationTitle({ ...houseFire, ...overrides })).toBe(

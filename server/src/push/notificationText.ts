@@ -2,7 +2,7 @@ import { listEscalationLabels } from '@torenwacht/common/escalation';
 import type { Incident, MessageType } from '@torenwacht/common/incident';
 
 const MESSAGE_TYPE_LABELS: Partial<Record<MessageType, string>> = {
-  cancellation: 'Alarm ingetrokken',
+  cancellation: 'Ingetrokken',
   exercise: 'Oefening',
   test: 'Test',
 };
@@ -14,14 +14,16 @@ export const TEST_ALARM_TEXT = {
 
 /** A message type replaces the priority, so that it does not read as an alarm. */
 export function formatNotificationTitle(incident: Incident): string {
-  const priorityLabel = incident.priority && `Prio ${incident.priority}`;
+  const { priority, messageType, readableText } = incident;
+  const priorityLabel = priority === null ? null : `Prio ${priority}`;
+  const isMissingFromHeadline = (label: string | null): boolean =>
+    label !== null && !readableText.toLowerCase().includes(label.toLowerCase());
+  const prefix = MESSAGE_TYPE_LABELS[messageType] ?? priorityLabel;
   return [
-    MESSAGE_TYPE_LABELS[incident.messageType] ?? priorityLabel,
-    incident.readableText,
-    ...listEscalationLabels(incident),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    ...[prefix].filter(isMissingFromHeadline),
+    readableText,
+    ...listEscalationLabels(incident).filter(isMissingFromHeadline),
+  ].join(' · ');
 }
 
 export function formatNotificationBody(incident: Incident): string {

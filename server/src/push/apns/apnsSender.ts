@@ -1,11 +1,14 @@
 import { Notification, Provider, type ProviderToken } from '@parse/node-apn';
 import { SECOND_MS } from '@torenwacht/common/time';
-import type { PushNotification, PushSender } from '../pushSender';
+import { splitIntoChunks } from '../../splitIntoChunks';
+import type { PushNotification, PushSender, SendResult } from '../pushSender';
+import { createRequestPacer } from '../requestPacer';
 import { classifyApnsFailure, isConnectionFailure } from './apnsErrors';
 import { buildApnsPayload } from './apnsPayload';
 
 const HTTPS_PORT = 443;
-/** All requests of a call start together, so this also bounds the call. */
+const REQUESTS_PER_ITERATION = 50;
+/** No request waits for another's response, so this also bounds a call. */
 const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 /**
  * APNs allows one stream on a new connection, where Node would open 100.
@@ -56,6 +59,7 @@ export function buildApnsRequest(
 }
 
 export function createApnsSender(options: ApnsSenderOptions): PushSender {
+  const waitForIteration = createRequestPacer();
   let currentProvider = createProvider(options);
 
   /** node-apn keeps using a connection that is open but no longer responds. */
@@ -66,20 +70,30 @@ export function createApnsSender(options: ApnsSenderOptions): PushSender {
     }
   }
 
+  async function sendChunk(
+    request: Notification,
+    pushTokens: string[],
+  ): Promise<SendResult[]> {
+    await waitForIteration();
+    const provider = currentProvider;
+    const { failed } = await provider.send(request, pushTokens);
+    if (failed.some(isConnectionFailure)) {
+      replaceProvider(provider);
+    }
+    const failuresByToken = new Map(
+      failed.map(failure => [failure.device, classifyApnsFailure(failure)]),
+    );
+    return pushTokens.map(
+      pushToken => failuresByToken.get(pushToken) ?? { status: 'accepted' },
+    );
+  }
+
   return {
     async sendNotification(notification, pushTokens) {
-      const provider = currentProvider;
       const request = buildApnsRequest(notification, options.topic);
-      const { failed } = await provider.send(request, pushTokens);
-      if (failed.some(isConnectionFailure)) {
-        replaceProvider(provider);
-      }
-      const failuresByToken = new Map(
-        failed.map(failure => [failure.device, classifyApnsFailure(failure)]),
-      );
-      return pushTokens.map(
-        pushToken => failuresByToken.get(pushToken) ?? { status: 'accepted' },
-      );
+      const chunks = splitIntoChunks(pushTokens, REQUESTS_PER_ITERATION);
+      const results = chunks.map(chunk => sendChunk(request, chunk));
+      return (await Promise.all(results)).flat();
     },
     close: () => new Promise(resolve => currentProvider.shutdown(resolve)),
   };

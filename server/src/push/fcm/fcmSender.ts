@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { createSecureContext } from 'node:tls';
 import { MINUTE_MS, SECOND_MS } from '@torenwacht/common/time';
 import pMap from 'p-map';
 import { Agent } from 'undici';
@@ -8,6 +9,7 @@ import {
   type PushSender,
   type SendResult,
 } from '../pushSender';
+import { createRequestPacer } from '../requestPacer';
 import {
   createAccessTokenCache,
   type ServiceAccount,
@@ -35,16 +37,22 @@ export function createFcmSender(options: FcmSenderOptions): PushSender {
   const { origin } = new URL(options.url);
   const path = `/v1/projects/${serviceAccount.projectId}/messages:send`;
   const agent = new Agent({
-    connect: { ca: options.trustedCertificates, timeout: CONNECT_TIMEOUT_MS },
+    connect: {
+      // Shared, because Node would otherwise build one for every socket.
+      secureContext: createSecureContext({ ca: options.trustedCertificates }),
+      timeout: CONNECT_TIMEOUT_MS,
+    },
     keepAliveTimeout: MINUTE_MS,
   });
   const tokenCache = createAccessTokenCache(serviceAccount, agent, clock);
+  const waitForIteration = createRequestPacer();
 
   async function postMessage(
     message: FcmMessage & { token: string },
     accessToken: string,
     signal: AbortSignal,
   ): Promise<SendResult> {
+    await waitForIteration();
     signal.throwIfAborted();
     const response = await agent.request({
       origin,
