@@ -135,7 +135,11 @@ describe('with one batch waiting behind the active ones', () => {
       metricsRegistry,
     });
     registerCleanup(sender.releaseCalls);
-    await seedSubscriptions(api.database, 'ios', ACTIVE_PUSH_COUNT + BATCH_SIZE);
+    await seedSubscriptions(
+      api.database,
+      'ios',
+      ACTIVE_PUSH_COUNT + BATCH_SIZE,
+    );
     await api.ingestMessage(GRONINGEN_FIRE);
     await waitUntil(() => sender.pushes.length === ACTIVE_PUSH_COUNT);
     return { api, sender, metricsRegistry };
