@@ -29,7 +29,7 @@ export async function spawnServerProcess(
 ): Promise<ServerProcess> {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', 'server/src/main.ts'],
+    ['--max-old-space-size=1536', '--import', 'tsx', 'server/src/main.ts'],
     {
       cwd: REPOSITORY_ROOT,
       env: {

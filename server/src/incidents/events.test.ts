@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@torenwacht/common/time';
-import { DEV_INGEST_TOKEN } from '../../../dev/credentials';
 import { formatReceiverLine } from '../../../dev/receiver/formatReceiverLine';
 import {
   BASE_TIME,
@@ -8,6 +7,7 @@ import {
   storeMessages,
   type MessageOverrides,
 } from '../../test/incidentStore';
+import { postLines } from '../../test/ingest/ingestRequests';
 import { createTestDatabase } from '../../test/testDatabase';
 import { createTestServer } from '../../test/testServer';
 
@@ -148,15 +148,7 @@ it.each([
     }),
   );
 
-  await server.inject({
-    method: 'POST',
-    url: '/ingest',
-    headers: {
-      authorization: `Bearer ${DEV_INGEST_TOKEN}`,
-      'content-type': 'text/plain',
-    },
-    body: lines.join('\n'),
-  });
+  await postLines(server, lines);
 
   const incidents = await listAllIncidents(database);
   expect(incidents).toHaveLength(texts.length);

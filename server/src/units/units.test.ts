@@ -1,7 +1,10 @@
 import { BUNDLED_UNITS } from '@torenwacht/common/unitTable';
+import { formatReceiverLine } from '../../../dev/receiver/formatReceiverLine';
+import { listAllIncidents } from '../../test/incidentStore';
+import { postLines } from '../../test/ingest/ingestRequests';
 import { createTestDatabase } from '../../test/testDatabase';
 import { createTestServer } from '../../test/testServer';
-import { createUnitCatalog } from './unitCatalog';
+import { waitUntil } from '../../test/waitUntil';
 import {
   listImportedUnits,
   saveImportedUnits,
@@ -57,15 +60,22 @@ describe('GET /units', () => {
   );
 });
 
-it('adds an imported unit to the index at the next refresh', async () => {
-  const { database } = await createTestDatabase();
-  const catalog = createUnitCatalog(database);
-  await catalog.refreshTable();
-  await saveImportedUnits(database, [UNIT]);
+it('lets the parser of a running server use an imported unit', async () => {
+  const { server, database } = await createTestServer();
+  const capcode = '0499001';
+  let messageCount = 0;
+  async function ingestAndGetService() {
+    const text = `Melding ${++messageCount} Tammingasingel Winsum Gr`;
+    await postLines(server, [
+      formatReceiverLine({ time: new Date(), capcodes: [capcode], text }),
+    ]);
+    return (await listAllIncidents(database))[0].service;
+  }
+  expect(await ingestAndGetService()).toBe('unknown');
 
-  await catalog.refreshTable();
+  await saveImportedUnits(database, [{ ...UNIT, capcode, service: 'police' }]);
 
-  expect(catalog.getUnitIndex().get(UNIT.capcode)).toMatchObject(UNIT);
+  await waitUntil(async () => (await ingestAndGetService()) === 'police');
 });
 
 it('saves no unit when the database refuses the last of many', async () => {

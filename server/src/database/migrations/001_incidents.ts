@@ -18,7 +18,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       document json NOT NULL
     );
     -- With the default, a small town looks common enough to skip the index.
-    ALTER TABLE incidents ALTER COLUMN search_text SET STATISTICS 2000;
+    ALTER TABLE incidents ALTER COLUMN search_text SET STATISTICS 500;
     CREATE INDEX ON incidents (dispatched_at);
     CREATE INDEX ON incidents (event_id);
     CREATE INDEX ON incidents USING gin (search_text gin_trgm_ops);
