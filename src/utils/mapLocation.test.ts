@@ -33,6 +33,18 @@ describe('buildMapsUrl', () => {
     },
   );
 
+  it('passes the name of a bridge when the pin is only the village', () => {
+    const incident = buildIncident({
+      locationPrecision: 'place',
+      street: null,
+      siteName: 'Boogbrug',
+    });
+
+    expect(buildMapsUrl(incident, 'android')).toBe(
+      'geo:0,0?q=Boogbrug%2C%20Winsum',
+    );
+  });
+
   it('passes the address when there are no coordinates', () => {
     const incident = buildIncident({ ...NO_COORDINATES, place: 'Assen' });
 

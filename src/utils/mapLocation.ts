@@ -34,10 +34,11 @@ export function buildMapsUrl(
   incident: Incident,
   platform: PlatformOSType,
 ): string | null {
-  const { lat, lon, street, place, locationPrecision } = incident;
+  const { lat, lon, street, siteName, place, locationPrecision } = incident;
   const streetName = street && !ROAD_POSITION.test(street) ? street : null;
+  const destinationName = streetName ?? siteName;
   const isAddressMorePrecise =
-    locationPrecision === 'place' && streetName !== null;
+    locationPrecision === 'place' && destinationName !== null;
 
   if (lat !== null && lon !== null && !isAddressMorePrecise) {
     const label = encodeQueryText(
@@ -50,7 +51,7 @@ export function buildMapsUrl(
   if (place === null) {
     return null;
   }
-  const address = encodeQueryText(joinParts([streetName, place], ', '));
+  const address = encodeQueryText(joinParts([destinationName, place], ', '));
   return platform === 'android'
     ? `geo:0,0?q=${address}`
     : `https://maps.apple.com/?q=${address}`;
