@@ -25,10 +25,12 @@ it('runs again after a failed run', async () => {
   expect(runTask).toHaveBeenCalledTimes(3);
 });
 
-it('leaves no timer when it is stopped during a run', async () => {
-  const task = createTestTask(async () => undefined);
+it('does not run again when it is stopped during a run', async () => {
+  const runTask = jest.fn();
+  const task = createTestTask(runTask);
 
   await Promise.all([task.start(), task.stop()]);
+  await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
 
-  expect(jest.getTimerCount()).toBe(0);
+  expect(runTask).toHaveBeenCalledTimes(1);
 });
