@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import {
   loadConfig,
@@ -65,9 +65,12 @@ export async function startMetroServer(options: {
     WEB_CONFIG,
     { reporter: createProgressReporter() },
   );
+  const metroEvents = new EventEmitter();
   const { httpServer } = await runServer(config, {
     host: '127.0.0.1',
     watch: options.watch,
+    // Follows the HTTP server's close event, once the workers have stopped.
+    onClose: () => metroEvents.emit('close'),
   });
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
 
@@ -82,7 +85,7 @@ export async function startMetroServer(options: {
     async close() {
       httpServer.close();
       httpServer.closeAllConnections();
-      await once(httpServer, 'close');
+      await once(metroEvents, 'close');
     },
   };
 }
