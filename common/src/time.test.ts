@@ -41,6 +41,7 @@ it.each([
   ['2027-01-07T14:00:00', false],
   ['2027-01-07', false],
   ['2027-13-07T14:00:00Z', false],
+  ['2027-02-31T14:00:00Z', false],
 ])('validates timestamp %s as %s', (timestamp, isValid) => {
   expect(v.is(timestampSchema, timestamp)).toBe(isValid);
 });

@@ -8,13 +8,19 @@ export const DAY_MS = 24 * HOUR_MS;
 const MARCH = 2;
 const OCTOBER = 9;
 
+/** Date.parse accepts 31 February, so the date must also survive a round trip. */
+function isExistingTime(timestamp: string): boolean {
+  const date = timestamp.slice(0, 10);
+  return (
+    !Number.isNaN(Date.parse(timestamp)) &&
+    new Date(date).getUTCDate() === Number(date.slice(-2))
+  );
+}
+
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp('must be an ISO 8601 timestamp with a time zone'),
-  v.check(
-    value => !Number.isNaN(Date.parse(value)),
-    'must be an existing date and time',
-  ),
+  v.check(isExistingTime, 'must be an existing date and time'),
 );
 
 /** EU clocks change at 01:00 UTC on the last Sunday of the month. */
