@@ -41,14 +41,18 @@ it.each([
   );
 });
 
-it.each(['DATABASE_URL', 'INGEST_TOKEN', 'RSS_FEED_URL'])(
-  'keeps the value of an invalid %s out of the error',
-  name => {
-    expect(() =>
-      loadConfig({ ...REQUIRED_VARIABLES, [name]: 'secret' }),
-    ).toThrow(/^(?!.*secret)/);
-  },
-);
+it.each([
+  ['DATABASE_URL', 'secret'],
+  ['DATABASE_URL', 'postgres://user:secret#1@localhost/torenwacht'],
+  ['DATABASE_URL', 'postgres://user:/secret@localhost/torenwacht'],
+  ['INGEST_TOKEN', 'secret'],
+  ['RSS_FEED_URL', 'secret'],
+  ['RSS_FEED_URL', 'https://user:secret@localhost/feed'],
+])('refuses %s=%s without printing the value', (name, value) => {
+  expect(() => loadConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
+    new RegExp(`^Invalid configuration: ${name} must (?!.*secret)`),
+  );
+});
 
 it('splits TRUST_PROXY into address ranges', () => {
   const config = loadConfig({

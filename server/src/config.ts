@@ -44,8 +44,26 @@ const trustProxySchema = v.pipe(
   ),
 );
 
+/** After an unescaped "/", a password would be printed as the database name. */
+const databaseUrlSchema = v.pipe(
+  createUrlSchema(['postgres://', 'postgresql://']),
+  v.check(
+    url => !new URL(url).pathname.includes('@'),
+    'must have "/" in the password percent-encoded as %2F',
+  ),
+);
+
+/** fetch refuses such a URL, with an error that contains the password. */
+const feedUrlSchema = v.pipe(
+  httpUrlSchema,
+  v.check(url => {
+    const { username, password } = new URL(url);
+    return username === '' && password === '';
+  }, 'must not contain a user name or password'),
+);
+
 export const configSchema = v.object({
-  DATABASE_URL: createUrlSchema(['postgres://', 'postgresql://']),
+  DATABASE_URL: databaseUrlSchema,
   INGEST_TOKEN: v.pipe(
     v.string(),
     v.regex(
@@ -63,7 +81,7 @@ export const configSchema = v.object({
     '6000',
   ),
   RECEPTION_TIMEOUT_MINUTES: v.optional(createIntegerSchema(1, 10_080), '15'),
-  RSS_FEED_URL: v.optional(httpUrlSchema),
+  RSS_FEED_URL: v.optional(feedUrlSchema),
   ADS_FILE: v.optional(v.string()),
   LOG_LEVEL: v.optional(
     v.picklist(['debug', 'info', 'warn', 'error', 'silent']),

@@ -10,10 +10,10 @@ export function createUrlSchema(
   return v.pipe(
     v.string(),
     v.check(
-      url =>
-        URL.canParse(url) && protocols.some(prefix => url.startsWith(prefix)),
+      url => protocols.some(protocol => url.startsWith(protocol)),
       `must be a URL that starts with ${protocols.join(' or ')}`,
     ),
+    v.url('must be a valid URL, with special characters percent-encoded'),
   );
 }
 
