@@ -8,6 +8,8 @@ export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 const MAX_NAME_COUNT = 300;
 const MAX_NAME_LENGTH = 100;
 const MAX_PUSH_TOKEN_LENGTH = 1024;
+/** The default message quotes the input, which holds the credential. */
+const OBJECT_MESSAGE = 'must be a JSON object';
 
 const nameListSchema = v.pipe(
   v.array(
@@ -26,7 +28,7 @@ const nameListSchema = v.pipe(
 
 const clockTimeSchema = v.pipe(v.string(), v.isoTime('must be HH:mm'));
 
-export const quietHoursSchema = v.object({
+const quietHoursSchema = v.object({
   start: clockTimeSchema,
   end: clockTimeSchema,
 });
@@ -57,23 +59,30 @@ const alertPreferencesSchema = v.object({
 });
 
 /** The body of DELETE /subscription and POST /subscription/test. */
-export const installReferenceSchema = v.object({
-  installId: v.pipe(v.string(), v.uuid('must be a UUID')),
-});
+export const installReferenceSchema = v.object(
+  { installId: v.pipe(v.string(), v.uuid('must be a UUID')) },
+  OBJECT_MESSAGE,
+);
 
-export const subscriptionSchema = v.object({
-  ...installReferenceSchema.entries,
-  pushToken: v.pipe(
-    v.string(),
-    v.maxLength(MAX_PUSH_TOKEN_LENGTH),
-    // The APNs token becomes a URL path segment, so separators are refused.
-    v.regex(/^[\w:-]+$/, 'must contain only letters, digits, "_", ":" and "-"'),
-  ),
-  platform: v.picklist(PUSH_PLATFORMS),
-  tone: v.picklist(TONES),
-  updatedAt: timestampSchema,
-  ...alertPreferencesSchema.entries,
-});
+export const subscriptionSchema = v.object(
+  {
+    ...installReferenceSchema.entries,
+    pushToken: v.pipe(
+      v.string(),
+      v.maxLength(MAX_PUSH_TOKEN_LENGTH),
+      // The APNs token becomes a URL path segment, so separators are refused.
+      v.regex(
+        /^[\w:-]+$/,
+        'must contain only letters, digits, "_", ":" and "-"',
+      ),
+    ),
+    platform: v.picklist(PUSH_PLATFORMS),
+    tone: v.picklist(TONES),
+    updatedAt: timestampSchema,
+    ...alertPreferencesSchema.entries,
+  },
+  OBJECT_MESSAGE,
+);
 
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 export type QuietHours = v.InferOutput<typeof quietHoursSchema>;

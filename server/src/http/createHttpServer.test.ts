@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { buildSubscription } from '../../test/push/buildSubscription';
 import { createTestServer } from '../../test/testServer';
 import { createLogger } from '../logger';
 
@@ -24,6 +25,22 @@ describe('a request body', () => {
     });
 
     expect(response.statusCode).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['text/plain', 'Unsupported Media Type'],
+    ['application/json', 'body must be a JSON object'],
+  ])('that is a %s string is not quoted', async (contentType, expected) => {
+    const { server } = await createTestServer();
+
+    const response = await server.inject({
+      method: 'PUT',
+      url: '/subscription',
+      headers: { 'content-type': contentType },
+      body: JSON.stringify(JSON.stringify(buildSubscription())),
+    });
+
+    expect(response.json().message).toBe(expected);
   });
 });
 
@@ -94,15 +111,10 @@ describe('the log', () => {
     await server.inject({
       method: 'PUT',
       url: '/subscription',
-      body: {
+      body: buildSubscription({
         installId: '0b8f6a52-6f3e-4c1d-9a77-3d2f1c5e8b90',
         pushToken: 'abcdef0123456789',
-        platform: 'ios',
-        tone: 'station',
-        services: ['fire'],
-        places: null,
-        updatedAt: new Date().toISOString(),
-      },
+      }),
     });
 
     expect(getLog()).toContain('PUT /subscription');

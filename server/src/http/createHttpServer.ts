@@ -34,6 +34,7 @@ export async function createHttpServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     pluginTimeout: STARTUP_TIMEOUT_MS,
   });
+  server.removeContentTypeParser('text/plain');
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
