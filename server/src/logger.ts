@@ -8,9 +8,9 @@ import pino, {
  * Keeps only the fields that describe the fault. Other fields can hold user
  * data: the `detail` of a PostgreSQL error repeats the values of the row.
  */
-function serializeError(error: NodeJS.ErrnoException): object {
-  const { name, code, message, stack } = error;
-  return { type: name, code, message, stack };
+function serializeError(error: Error): object {
+  const { type, code, message, stack } = pino.stdSerializers.err(error);
+  return { type, code, message, stack };
 }
 
 /** Creates a JSON logger that writes to `destination`, or else to stdout. */

@@ -98,10 +98,11 @@ it('classifies a query that exceeds its timeout as an outage', async () => {
   expect(await query.catch(isDatabaseOutage)).toBe(true);
 });
 
-it('does not classify an invalid query as an outage', async () => {
+it.each([
+  ['an invalid query', 'SELECT missing_column'],
+  ['a full disk', 'DO $$ BEGIN RAISE disk_full; END $$'],
+])('does not classify %s as an outage', async (_, statement) => {
   const { pool } = await createTestDatabase();
 
-  const query = pool.query('SELECT missing_column');
-
-  expect(await query.catch(isDatabaseOutage)).toBe(false);
+  expect(await pool.query(statement).catch(isDatabaseOutage)).toBe(false);
 });

@@ -1,10 +1,10 @@
 /**
- * Socket errors, and the SQLSTATE classes for a connection exception (08),
- * refused credentials (28), a missing database (3D), exhausted resources (53),
- * a shutdown (57) and a database that refuses connections (55000).
+ * Socket errors, and the SQLSTATE codes for a connection exception (08), refused
+ * credentials (28), a missing database (3D), too many connections (53300), a
+ * database that refuses connections (55000) and a shutdown (57).
  */
 const OUTAGE_CODE_PATTERN =
-  /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|NOENT|AI_)|08|28|3D|53|57|55000)/;
+  /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|NOENT|AI_)|08|28|3D|53300|55000|57)/;
 
 /** pg gives its own connection errors no code. */
 const OUTAGE_MESSAGE_PATTERN =

@@ -31,17 +31,18 @@ describe('polling', () => {
     { ingestMessages = jest.fn(), timeoutMs = HOUR_MS } = {},
   ) {
     const { url, requests } = await startHttpStub(getResponse);
+    const logLines = [];
     const poller = createFeedPoller({
       feedUrl: url,
       ingestService: { ingestMessages },
       clock: createFakeClock(NOW),
-      logger: createLogger('silent'),
+      logger: createLogger('warn', { write: line => logLines.push(line) }),
       intervalMs: 5,
       timeoutMs,
     });
     registerCleanup(poller.stop);
     poller.start();
-    return { poller, requests, ingestMessages };
+    return { poller, requests, ingestMessages, logLines };
   }
 
   it('sends the validators of the last 200 response', async () => {
@@ -81,6 +82,17 @@ describe('polling', () => {
     await waitUntil(() => ingestMessages.mock.calls.length > 0);
 
     expect(ingestMessages.mock.calls[0][0]).toMatchObject([{ text: TEXT }]);
+  });
+
+  it('logs the cause of a failed request', async () => {
+    const { logLines } = await startPoller(() => ({
+      statusCode: 302,
+      headers: { location: '/' },
+    }));
+
+    await waitUntil(() => logLines.length > 0);
+
+    expect(logLines[0]).toContain('fetch failed: redirect count exceeded');
   });
 
   it('stops while a request is unanswered', async () => {
