@@ -1,6 +1,10 @@
-import { DAY_MS, toAmsterdamWallClock } from '@torenwacht/common/time';
+import {
+  DAY_MS,
+  timestampSchema,
+  toAmsterdamWallClock,
+} from '@torenwacht/common/time';
+import * as v from 'valibot';
 
-const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 const ZONE_SUFFIX = /(?:Z|[+-]\d\d:\d\d)$/;
 
 /** Returns a time zone's offset from UTC at `epochMs`. */
@@ -12,15 +16,16 @@ export function getAmsterdamOffsetMs(epochMs: number): number {
 
 /**
  * Parses an ISO 8601 date and time, as UTC unless `text` names an offset.
- * Returns null for a date that does not exist or precedes 1970.
+ * Returns null for a time that does not exist or is outside 1970 to 9999.
  */
 export function parseUtcTime(text: string): Date | null {
-  const isoText = text.replace(' ', 'T');
-  const wallClock = new Date(`${isoText.slice(0, WALL_CLOCK_LENGTH)}Z`);
-  // Date turns 30 February into 2 March instead of refusing it.
-  const isExistingDay = wallClock.getUTCDate() === Number(text.slice(8, 10));
-  const time = new Date(ZONE_SUFFIX.test(text) ? isoText : `${isoText}Z`);
-  return isExistingDay && time.getTime() >= 0 ? time : null;
+  const timestamp =
+    text.replace(' ', 'T') + (ZONE_SUFFIX.test(text) ? '' : 'Z');
+  const time = new Date(timestamp);
+  const year = time.getUTCFullYear();
+  return v.is(timestampSchema, timestamp) && year >= 1970 && year <= 9999
+    ? time
+    : null;
 }
 
 /**
@@ -36,9 +41,11 @@ export function resolveLocalTime(
   const wallClockMs = wallClock.getTime();
   const getDistanceMs = (epochMs: number): number =>
     Math.abs(epochMs - now.getTime());
-  const [nearestMs = wallClockMs - getOffsetMs(wallClockMs)] = [-DAY_MS, DAY_MS]
-    .map(shiftMs => wallClockMs - getOffsetMs(wallClockMs + shiftMs))
+  // The offsets of the previous and the next day differ around a clock change.
+  const [nearestMs] = [wallClockMs - DAY_MS, wallClockMs + DAY_MS]
+    .map(adjacentDayMs => wallClockMs - getOffsetMs(adjacentDayMs))
     .filter(epochMs => epochMs + getOffsetMs(epochMs) === wallClockMs)
     .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
-  return new Date(nearestMs);
+  // Neither fits the hour that is skipped when summer time starts.
+  return new Date(nearestMs ?? wallClockMs - getOffsetMs(wallClockMs));
 }

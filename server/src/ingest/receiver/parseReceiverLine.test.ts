@@ -140,6 +140,10 @@ describe('lines without a message', () => {
     ['invalidTime', HEADER.replace('07-01', '02-30') + TEXT],
     ['invalidTime', HEADER.replace('12:00', '25:00') + TEXT],
     ['invalidTime', HEADER.replace('2026', '0000') + TEXT],
+    [
+      'invalidTime',
+      HEADER.replace('2026-07-01 12:00:05', '9999-12-31 23:59:59-01:00') + TEXT,
+    ],
   ])('gives %s for %j', (code, line) => {
     expect(parseReceiverLine(line, NOW)).toMatchObject({ rejection: { code } });
   });
