@@ -1,4 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { Platform } from 'react-native';
+import Sound from 'react-native-sound';
 import { createTonePlayer } from './tonePlayer';
 
 let mockSounds = [];
@@ -39,10 +41,24 @@ beforeEach(() => {
   mockSounds = [];
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 it("plays the tone's bundled file", async () => {
   const { sound } = await startTone(createTonePlayer(), 'pager');
 
   expect(sound).toMatchObject({ fileName: 'tone_pager.wav', state: 'playing' });
+});
+
+it.each([
+  ['ios', ['Playback']],
+  ['android', []],
+])('on %s, sets the audio categories %j', async (platform, expected) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const setCategory = jest.spyOn(Sound, 'setCategory');
+
+  await startTone(createTonePlayer(), 'pager');
+
+  expect(setCategory.mock.calls.flat()).toEqual(expected);
 });
 
 it('resolves and releases the sound when playback ends', async () => {

@@ -1,4 +1,5 @@
 import { getToneFileName, type Tone } from '@torenwacht/common/tones';
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import type { TonePlayer } from '../deviceCapabilities';
 
@@ -35,8 +36,11 @@ export function createTonePlayer(): TonePlayer {
     abortController = new AbortController();
     const { signal } = abortController;
 
-    // This category is also audible while the ringer is muted.
-    Sound.setCategory('Playback');
+    // iOS needs this category to play while the ringer is muted. On Android
+    // the call would take the audio focus, which ends the user's music.
+    if (Platform.OS === 'ios') {
+      Sound.setCategory('Playback');
+    }
     const sound = await loadSound(tone);
     if (!signal.aborted) {
       await playSound(sound, signal);
