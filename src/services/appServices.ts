@@ -1,12 +1,14 @@
 import { SECOND_MS } from '@torenwacht/common/time';
 import { AppState, type AppStateStatus } from 'react-native';
+import { setOpenedAd } from '../stores/adStore';
 import { updateClock } from '../stores/clockStore';
 import { recordConnectionFailure } from '../stores/connectionStore';
+import { dismissInterstitial } from '../stores/counterStore';
 import { useFavoriteStore } from '../stores/favoriteStore';
 import { pruneCache, storePushedIncident } from '../stores/incidentStore';
 import { setPendingIncidentId } from '../stores/pushTapStore';
 import { useSettingsStore } from '../stores/settingsStore';
-import { useSubscriptionStore } from '../stores/subscriptionStore';
+import { dismissToast } from '../stores/toastStore';
 import type { Unsubscribe } from '../types/unsubscribe';
 import { announceArrivals } from './announceArrivals';
 import type { AppDependencies } from './dependencies';
@@ -94,11 +96,7 @@ function observeNetwork({ networkMonitor, poller }: AppServices): Unsubscribe {
 function observePushes(services: AppServices): Unsubscribe[] {
   const { pushGateway, haptics, subscriptionSync } = services;
   return [
-    pushGateway.onTokenChange(pushToken => {
-      if (pushToken !== useSubscriptionStore.getState().pushToken) {
-        subscriptionSync.runSync();
-      }
-    }),
+    pushGateway.onTokenChange(subscriptionSync.runSync),
     pushGateway.onMessage(({ incident }) => {
       if (incident) {
         announceArrivals(storePushedIncident(incident), haptics);
@@ -125,8 +123,14 @@ function observeStores({
         poller.scheduleNextPoll();
       }
     }),
-    subscriptionSync.cancelScheduledSync,
   ];
+}
+
+/** On Android the stores outlive the activity; the next one must not show these. */
+function closeOverlays(): void {
+  dismissInterstitial();
+  setOpenedAd(null);
+  dismissToast();
 }
 
 /** Starts polling, syncing and push handling. The stores must be hydrated. */
@@ -137,5 +141,9 @@ export function startAppServices(services: AppServices): Unsubscribe {
     ...observePushes(services),
     ...observeStores(services),
   ];
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    services.subscriptionSync.cancelScheduledSync();
+    closeOverlays();
+  };
 }
