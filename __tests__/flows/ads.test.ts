@@ -176,7 +176,7 @@ describe('a reported ad', () => {
 });
 
 describe('after a tap on a push', () => {
-  it('holds the interstitial until Detail closes', async () => {
+  it('defers the interstitial until Detail closes', async () => {
     await launchBeforeThirdOpen();
     await tapPush(buildIncident());
     expect(isFullScreenAdVisible()).toBe(false);
@@ -186,7 +186,7 @@ describe('after a tap on a push', () => {
     expect(isFullScreenAdVisible()).toBe(true);
   });
 
-  it('holds the interstitial through a second tap', async () => {
+  it('defers the interstitial through a second tap', async () => {
     await launchBeforeThirdOpen();
     await tapPush(buildIncident({ id: 'first' }));
 
@@ -204,7 +204,7 @@ describe('after a tap on a push', () => {
     expect(isFullScreenAdVisible()).toBe(false);
   });
 
-  it('holds the review prompt until Detail closes', async () => {
+  it('defers the review prompt until Detail closes', async () => {
     fakes.server.ads = [];
     await launchBeforeThirdOpen(14);
     await tapPush(buildIncident());

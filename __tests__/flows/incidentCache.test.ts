@@ -19,7 +19,7 @@ import {
 import { deviceStorage, listCachedHeadlines } from '../support/storage';
 import { launchOnTab, openTab, runSearch } from '../support/userActions';
 
-describe('catching up', () => {
+describe('incremental polling', () => {
   it('asks for everything after the newest received incident', async () => {
     const [, newestIncident] = storeIncidents(2);
     await launchApp();
@@ -37,7 +37,7 @@ describe('catching up', () => {
     ['ten minutes fast', -10 * MINUTE_MS],
     ['ten minutes slow', 10 * MINUTE_MS],
   ])(
-    'loses and doubles nothing in an outage with the device clock %s',
+    'loses and duplicates no incident in an outage with the device clock %s',
     async (_name, clockOffsetMs) => {
       fakes.server.clockOffsetMs = clockOffsetMs;
       storeIncidents(2);
@@ -54,7 +54,7 @@ describe('catching up', () => {
     },
   );
 
-  it('catches up on 300 missed incidents', async () => {
+  it('fetches 300 missed incidents', async () => {
     storeIncidents(2);
     await launchApp();
     await setAirplaneMode(true);

@@ -47,7 +47,7 @@ describe('schedule', () => {
     await expectNextPollAfter(30 * SECOND_MS);
   });
 
-  it('starts the backoff anew in a second outage', async () => {
+  it('resets the backoff for a second outage', async () => {
     fakes.server.isReachable = false;
     await startApp();
     fakes.server.isReachable = true;

@@ -48,7 +48,7 @@ describe('a push that arrives', () => {
     expect(listHaptics()).toEqual(['heavy']);
   });
 
-  it('gives way to the complete record of the poll', async () => {
+  it('is replaced by the complete record of the poll', async () => {
     const [incident] = storeIncidents(1);
     await receivePush({ ...incident, readableText: 'Meld…' });
 

@@ -187,7 +187,7 @@ describe('failing storage', () => {
   });
 
   it.each(['settings', 'favorites', 'subscription'])(
-    "leaves the server's record alone when it cannot read %s",
+    "does not change the server's record when it cannot read %s",
     async key => {
       await seedVersion1();
       await launchApp();

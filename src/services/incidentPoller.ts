@@ -73,7 +73,7 @@ export function createIncidentPoller({
   }
 
   function handleFailure(): void {
-    // A request that was suspended with the app says nothing about the server.
+    // A request can fail because the app was suspended, which is not an outage.
     if (!isRunning || isActivePollStale) {
       return;
     }

@@ -49,7 +49,7 @@ async function putRecord(
     return;
   }
 
-  // The server ignores an older updatedAt, so it must outrun a clock set back.
+  // The server ignores an older updatedAt, also when the clock was set back.
   const updatedAtMs = Math.max(Date.now(), state.updatedAtMs + 1);
   setState({
     installId,

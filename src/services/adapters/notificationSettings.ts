@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import TorenwachtPlatform from '../../specs/NativeTorenwachtPlatform';
 import type { NotificationSettings } from '../notificationSettings';
 import { getChannelId } from './push/channelId';
-import { createNotificationChannels } from './push/notificationChannels';
+import { createToneChannels } from './push/notificationChannels';
 
 /** Android 8, the first version with notification channels. */
 const MIN_CHANNEL_API_LEVEL = 26;
@@ -27,7 +27,7 @@ const iosSettings: NotificationSettings = {
 
 const androidSettings: NotificationSettings = {
   async getAlarmAudibility(tone) {
-    await createNotificationChannels();
+    await createToneChannels();
     const channel = await notifee.getChannel(getChannelId(tone));
     const importance = channel?.importance ?? AndroidImportance.NONE;
     // `sound` is absent for a system sound that the user chose; `soundURI` is not.
@@ -38,7 +38,7 @@ const androidSettings: NotificationSettings = {
   },
   openAppSettings: () => notifee.openNotificationSettings(),
   async openToneSettings(tone) {
-    await createNotificationChannels();
+    await createToneChannels();
     await notifee.openNotificationSettings(getChannelId(tone));
   },
 };

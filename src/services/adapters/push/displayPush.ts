@@ -8,7 +8,7 @@ import type { PushData, PushMessage } from '@torenwacht/common/pushData';
 import { escape } from 'html-escaper';
 import { lightTheme } from '../../../theme/colors';
 import { getChannelId } from './channelId';
-import { createNotificationChannels } from './notificationChannels';
+import { createToneChannels } from './notificationChannels';
 import { parsePushMessage } from './parsePushMessage';
 
 const ICON_RESOURCE_NAME = 'ic_notification';
@@ -68,7 +68,7 @@ export async function displayPush(data: PushData): Promise<void> {
     return;
   }
 
-  await createNotificationChannels();
+  await createToneChannels();
   const notification = buildNotification(message, data);
   await notifee.displayNotification(notification);
 

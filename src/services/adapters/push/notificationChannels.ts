@@ -36,7 +36,7 @@ function buildSilentChannel(): AndroidChannel {
 }
 
 /** Keeps the user's changes to existing channels. Does nothing on iOS. */
-export function createNotificationChannels(): Promise<void> {
+export function createToneChannels(): Promise<void> {
   return notifee.createChannels([
     ...TONES.map(buildToneChannel),
     buildSilentChannel(),

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import TorenwachtPlatform from '../../../specs/NativeTorenwachtPlatform';
 import type { PushGateway } from '../../pushGateway';
-import { createNotificationChannels } from './notificationChannels';
+import { createToneChannels } from './notificationChannels';
 import { parsePushMessage } from './parsePushMessage';
 import type { PushOpenQueue } from './pushOpenQueue';
 import { getPermission, requestPermission } from './pushPermission';
@@ -32,7 +32,7 @@ export function createPushGateway(openQueue: PushOpenQueue): PushGateway {
         return null;
       }
       // Native code also posts to these channels, so they precede the token.
-      await createNotificationChannels();
+      await createToneChannels();
       return requestPushToken();
     },
 
