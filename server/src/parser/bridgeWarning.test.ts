@@ -36,9 +36,13 @@ describe('bridge warning', () => {
     ).toMatchObject({ incidentType: 'buildingFire', place: 'Ten Boer' });
   });
 
-  it('reads other text to a keeper as a notice', () => {
-    expect(parseText('Fijne feestdagen', ['0421148'])!.messageType).toBe(
-      'notice',
-    );
-  });
+  it.each(['Fijne feestdagen', 'Ambu is gepasseerd'])(
+    'reads "%s" as a notice',
+    text => {
+      expect(parseText(text, ['0421148'])).toMatchObject({
+        messageType: 'notice',
+        readableText: text,
+      });
+    },
+  );
 });

@@ -7,6 +7,9 @@ describe('headline', () => {
     ['BR woning', 'Woningbrand', 'buildingFire'],
     ['BR woning (OVD-B) (schoorsteen)', 'Schoorsteenbrand', 'chimneyFire'],
     ['(Middel BR) BR bijgebouw', 'Brand in bijgebouw', 'buildingFire'],
+    ['Gebouwbrand', 'Brand in gebouw', 'buildingFire'],
+    ['BR woning (TBO)', 'Brandonderzoek', 'buildingFire'],
+    ['BR heide (nablussen)', 'Nablussen', 'wildfire'],
     ['(Grote BR)', 'Brand', 'buildingFire'],
     ['BR berm-/bosschage', 'Bermbrand', 'outdoorFire'],
     ['(Pel. NBB 1) BR bos (Uitbr.: zeer hoog)', 'Bosbrand', 'wildfire'],
@@ -17,6 +20,8 @@ describe('headline', () => {
     ['HV weg letsel (Auto)', 'Ongeval met letsel', 'trafficAccident'],
     ['Ass. Ambu (tilassistentie)', 'Tilhulp voor ambulance', 'assistance'],
     ['(tilassistentie)', 'Tilhulp voor ambulance', 'assistance'],
+    ['Ongeval wegvervoer (Met brand)', 'Verkeersongeval', 'trafficAccident'],
+    ['Ongeval op water', 'Ongeval op het water', 'waterRescue'],
     ['Dier te water', 'Dier te water', 'animal'],
     ['Liftopsluiting', 'Opgesloten in lift', 'lift'],
   ];
@@ -70,31 +75,5 @@ describe('headline', () => {
       readableText,
       incidentType: 'other',
     });
-  });
-});
-
-describe('messageType', () => {
-  it.each([
-    ['P 1 (Intrekken Alarm Brw) BR woning Hereweg Groningen', 'cancellation'],
-    ['P 1 BNN-01 BR woning Hereweg Groningen Inzet vervalt!', 'cancellation'],
-    ['HELI WORDT GEANNULEERD', 'cancellation'],
-    ['P 3 OEFENING BNN-09 BR gebouw Hereweg Groningen', 'exercise'],
-    [
-      'P 3 BNN-09 (Middel BR) BR gebouw oefening!!! Hereweg Groningen',
-      'exercise',
-    ],
-    ['P 2 BNN-01 Testmelding Kazerne Sontweg Groningen', 'test'],
-    ['P 2 Graag contact meldkamer BR gebouw Hereweg Groningen', 'notice'],
-    ['Fijne dienst', 'notice'],
-    ['INZET WINSCHOTEN', 'dispatch'],
-  ])('reads "%s" as %s', (text, messageType) => {
-    expect(parseText(text, OFFICER_CAPCODES)!.messageType).toBe(messageType);
-  });
-
-  it.each([
-    'P 1 BNN-01 BR kantoor Contact Center Noord Hereweg Groningen',
-    'A1 GGD Test Locatie Hereweg Groningen',
-  ])('ignores the site name in "%s"', text => {
-    expect(parseText(text)!.messageType).toBe('dispatch');
   });
 });

@@ -4,6 +4,7 @@ import { toSentenceCase } from './letterCase';
 import type { MessageLocation } from './location/locateMessage';
 import type { MessageLayout } from './messageLayout';
 import { parseMessageType } from './messageType';
+import { LIFEBOAT_HEADLINE } from './vocabulary/assistanceClasses';
 import type { IncidentClass } from './vocabulary/incidentClass';
 import { MESSAGE_TYPE_HEADLINES } from './vocabulary/keywords';
 import {
@@ -12,7 +13,6 @@ import {
   OTHER_BRIDGE_HEADLINE,
   RIDE_HEADLINES,
 } from './vocabulary/medicalClasses';
-import { LIFEBOAT_HEADLINE } from './vocabulary/assistanceClasses';
 
 type Description = Pick<
   Incident,
@@ -28,7 +28,9 @@ interface DescriptionInput {
   isForBridgeKeeper: boolean;
 }
 
-const DISPATCH_WORDS = /\b(inzet|spoed|grip)/i;
+/** A call-out word, or the vehicle number that ends a message's last fragment. */
+const DISPATCH_PATTERN =
+  /\b(inzet|spoed|grip|kazernealarm|korpsalarm|01\d{4}$)/i;
 const BRIDGE_WARNING_WORDS = /ambu|spoed|passage|vrij ?houden|dicht/i;
 const OTHER_SERVICE_WORDS = /brandweer|\bbrw\b|politie|hulpdienst/i;
 /** A leading priority and talk group, and trailing vehicle numbers. */
@@ -53,7 +55,7 @@ function findSubject(
 ): Subject | null {
   const { incidentClass, priorityCode } = layout;
   if (isForBridgeKeeper) {
-    return findBridgeSubject(layout);
+    return isNotice ? null : findBridgeSubject(layout);
   }
   if (incidentClass || isNotice) {
     return incidentClass;
@@ -80,10 +82,9 @@ function extractUnknownSubject({ layout, location }: DescriptionInput): string {
       .replaceAll('/', ', ')
       .toLowerCase();
   }
-  return (
-    (location.street && location.siteName) ??
-    layout.text.replace(CODE_PATTERN, '')
-  );
+  return location.street && location.siteName
+    ? location.siteName
+    : layout.text.replace(CODE_PATTERN, '');
 }
 
 function formatUnknownSubject(input: DescriptionInput): string {
@@ -102,7 +103,7 @@ export function describeMessage(input: DescriptionInput): Description {
     subject !== null ||
     !layout.isFreeText ||
     location.street !== null ||
-    DISPATCH_WORDS.test(layout.text);
+    DISPATCH_PATTERN.test(layout.text);
   const messageType = announcedType ?? (isDispatch ? 'dispatch' : 'notice');
   // The end of an unknown class cannot be told from the start of the site.
   const isSiteReliable =

@@ -66,18 +66,16 @@ export function findClass(
 }
 
 export function refineClass(
-  { refinements, ...baseClass }: RefinableClass,
+  baseClass: RefinableClass,
   detailTokens: Token[],
 ): IncidentClass {
   const detailKeys = detailTokens.map(({ key }) => key);
-  const [
-    ,
-    headline = baseClass.headline,
-    incidentType = baseClass.incidentType,
-  ] =
-    refinements.find(([details]) =>
-      details.split('|').some(detail => detailKeys.includes(detail)),
-    ) ?? [];
+  const refinement = baseClass.refinements.find(([details]) =>
+    details.split('|').some(detail => detailKeys.includes(detail)),
+  );
+  const [, refinedHeadline, refinedType] = refinement ?? [];
+  const headline = refinedHeadline ?? baseClass.headline;
+  const incidentType = refinedType ?? baseClass.incidentType;
   const setting = detailKeys.find(key => key === 'binnen' || key === 'buiten');
   return {
     service: baseClass.service,

@@ -7,6 +7,11 @@ describe('maskPhoneNumbers', () => {
     '06-12345678',
     '06 12 34 56 78',
     '06.12.34.56.78',
+    '06/12345678',
+    '06 – 12345678',
+    '061234 5678',
+    '612345678',
+    '31612345678',
     '050-3123456',
     '(050) 312 34 56',
     '0597 123456',
@@ -14,9 +19,16 @@ describe('maskPhoneNumbers', () => {
     '+31 (0)6 12345678',
     '0031 50 3123456',
     '+49 4953 123456',
+    '+49 (0)4953 12 34 56',
   ])('masks %s', phoneNumber => {
     expect(maskPhoneNumbers(`Bel ${phoneNumber} 011831`)).toBe(
       'Bel ********** 011831',
+    );
+  });
+
+  it('masks two numbers joined by a dash', () => {
+    expect(maskPhoneNumbers('0612345678-0503123456')).toBe(
+      '**********-**********',
     );
   });
 
@@ -27,7 +39,9 @@ describe('maskPhoneNumbers', () => {
   it.each([
     '011831 011832',
     '01-18-495 013593',
+    '01-29-048 013693 010133',
     '01-1831 01-1832',
+    '01-0186 011832',
     '01124 94732',
     'A7 Re 240,1 012931',
   ])('keeps the codes in "%s"', text => {
@@ -41,8 +55,14 @@ describe('maskPostcodeLetters', () => {
     ['9725ab groningen', '9725** groningen'],
     ['Groningen 9725 AB', 'Groningen 9725 **'],
     ['9725 DE Groningen', '9725 ** Groningen'],
+    ['9725-AB Groningen', '9725-** Groningen'],
+    ['9725AB12 Groningen', '9725**12 Groningen'],
   ])('masks "%s"', (text, expected) => {
     expect(maskPostcodeLetters(text)).toBe(expected);
+  });
+
+  it('masks letters that spell the village Ee', () => {
+    expect(maskPostcodeLetters('9725EE Groningen')).toBe('9725** Groningen');
   });
 
   it('keeps a place that starts with two letters', () => {

@@ -5,22 +5,31 @@ import {
   listPhrases,
   type PhraseMatch,
 } from './phraseIndex';
+import { getKey } from './tokens';
 import { MESSAGE_TYPE_PHRASES } from './vocabulary/keywords';
+
+type TypeMatch = PhraseMatch<MessageType>;
 
 const messageTypeIndex = createPhraseIndex(MESSAGE_TYPE_PHRASES);
 
-/** A site such as "Contact Center" must not silence a real alarm. */
+/** True for "geen oefening". */
+function isNegated({ startIndex }: TypeMatch, layout: MessageLayout): boolean {
+  return getKey(layout.tokens, startIndex - 1) === 'geen';
+}
+
+/** A site such as "GGD Test Locatie" must not silence a real alarm. */
 function isInSiteName(
-  { startIndex, value }: PhraseMatch<MessageType>,
+  { startIndex, endIndex, value }: TypeMatch,
   layout: MessageLayout,
   hasStreet: boolean,
 ): boolean {
   const { tokens, bodyIndex, trailerIndex } = layout;
-  const isInBody =
+  // A street or a place follows the site, so the body's last word is outside it.
+  const isInSitePosition =
     startIndex >= bodyIndex &&
-    startIndex < trailerIndex &&
+    endIndex < trailerIndex &&
     !tokens[startIndex]?.isBracketed;
-  if (layout.isFreeText || !isInBody) {
+  if (layout.isFreeText || !isInSitePosition) {
     return false;
   }
   if (layout.incidentClass) {
@@ -33,13 +42,35 @@ function isInSiteName(
   );
 }
 
+/** Whether a phrase such as "graag contact" is only a remark in a dispatch. */
+function isDispatchRemark(
+  { startIndex, value }: TypeMatch,
+  layout: MessageLayout,
+  hasStreet: boolean,
+): boolean {
+  const { incidentClass, priorityCode, bodyIndex, trailerIndex } = layout;
+  const describesIncident =
+    incidentClass !== null || (hasStreet && !layout.isFreeText);
+  const minRemarkIndex = incidentClass ? bodyIndex : trailerIndex;
+  return (
+    value === 'notice' &&
+    describesIncident &&
+    (priorityCode?.priority === 1 || startIndex >= minRemarkIndex)
+  );
+}
+
 /** Returns the type that the text itself announces, if any. */
 export function parseMessageType(
   layout: MessageLayout,
   hasStreet: boolean,
 ): MessageType | undefined {
   const announcedTypes = listPhrases(messageTypeIndex, layout.tokens)
-    .filter(match => !isInSiteName(match, layout, hasStreet))
+    .filter(
+      match =>
+        !isNegated(match, layout) &&
+        !isInSiteName(match, layout, hasStreet) &&
+        !isDispatchRemark(match, layout, hasStreet),
+    )
     .map(({ value }) => value);
   return MESSAGE_TYPE_PHRASES.map(([, type]) => type).find(type =>
     announcedTypes.includes(type),

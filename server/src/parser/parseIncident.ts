@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Incident } from '@torenwacht/common/incident';
 import { normalizeText } from '@torenwacht/common/text';
 import type { UnitIndex } from '@torenwacht/common/units';
@@ -22,12 +22,8 @@ function createIncidentId(
   dispatchedAt: string,
   capcodes: string[],
 ): string {
-  return createHash('sha256')
-    .update(
-      [normalizeText(rawText), dispatchedAt, ...capcodes.toSorted()].join('\n'),
-    )
-    .digest('hex')
-    .slice(0, ID_LENGTH);
+  const parts = [normalizeText(rawText), dispatchedAt, ...capcodes.toSorted()];
+  return hash('sha256', parts.join('\n')).slice(0, ID_LENGTH);
 }
 
 /** Returns null when `message` is empty or not for the province of Groningen. */

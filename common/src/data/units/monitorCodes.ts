@@ -11,7 +11,7 @@ export const PROVINCIAL_MONITOR_GROUPS: UnitGroup[] = [
       'Informatiecode provincie': '0401351',
       'Informatiecode gemeente Groningen': '0401205',
       'Informatiecode Noord-Midden': '0400491',
-      'Informatiecode Noord-West': '0401571',
+      'Informatiecode Noordwest': '0401571',
       'Informatiecode zeehavens': '0400756',
       'Informatiecode opschaling': '0400265 0400631 0400711 0401091',
       'Informatiecode officieren': '0400115 0400116 0400117 0400118',

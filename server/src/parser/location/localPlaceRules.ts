@@ -1,5 +1,5 @@
 import type { MessageLayout } from '../messageLayout';
-import { createNameKey, joinKeys } from '../tokens';
+import { createNameKey, getKey, joinKeys } from '../tokens';
 import {
   NORTHERN_PROVINCES,
   ORDINARY_WORD_PLACES,
@@ -10,6 +10,7 @@ import {
   type PlaceSelection,
 } from './placeCandidates';
 import type { PlaceMention } from './placeMentions';
+import { isExternalPostcode } from './postcodeAreas';
 import type { RegionEvidence } from './regionEvidence';
 import { listStreetsByKey } from './streetRegister';
 
@@ -71,16 +72,20 @@ function readsAsPlace(
 /** Decides for a name such as "Winsum", which another province has too. */
 function isLocalNamesake(
   selection: PlaceSelection,
-  evidence: RegionEvidence,
+  { layout, evidence }: SelectionContext,
 ): boolean {
+  const { mention } = selection;
   if (evidence.indicatesOtherRegion) {
     return evidence.indicatesGroningen && isConfirmed(selection);
   }
   if (evidence.indicatesGroningen) {
     return true;
   }
-  const hasNorthernNamesake = selection.mention.externalPlaces.some(
-    ({ province }) => NORTHERN_PROVINCES.includes(province),
+  if (isExternalPostcode(getKey(layout.tokens, mention.startIndex - 1))) {
+    return false;
+  }
+  const hasNorthernNamesake = mention.externalPlaces.some(({ province }) =>
+    NORTHERN_PROVINCES.includes(province),
   );
   return hasNorthernNamesake
     ? isConfirmed(selection)
@@ -106,6 +111,6 @@ export function isLocalPlace(
     return false;
   }
   return (
-    mention.externalPlaces.length === 0 || isLocalNamesake(selection, evidence)
+    mention.externalPlaces.length === 0 || isLocalNamesake(selection, context)
   );
 }

@@ -58,6 +58,17 @@ export function parseAdjacentAddress(
   if (layout.isPoliceForm && isInPlacePosition(layout, mention)) {
     return parseAddress(layout, followingTokens, place);
   }
+  // The class can come last: "Prio 1 Hereweg Groningen Overval".
+  if (mention.startIndex < bodyIndex) {
+    const address = parseAddress(
+      layout,
+      tokens.slice(0, mention.startIndex),
+      place,
+    );
+    if (address.pin) {
+      return { ...address, siteName: null };
+    }
+  }
   const precedingTokens = tokens.slice(bodyIndex, mention.startIndex);
   const precedingAddress = parseAddress(layout, precedingTokens, place);
   if (precedingAddress.pin || isInPlacePosition(layout, mention)) {

@@ -140,8 +140,9 @@ function applySuffix(
     : bareMention;
 }
 
-export function startsWithPlaceName(text: string): boolean {
-  return matchPhrase(placeIndex, splitTokens(text), 0) !== null;
+export function startsWithMultiWordPlace(text: string): boolean {
+  const match = matchPhrase(placeIndex, splitTokens(text), 0);
+  return match !== null && match.endIndex > 1;
 }
 
 /** Lists every place name in the message, also those in street and site names. */

@@ -16,6 +16,9 @@ describe('place', () => {
     [`${POLICE} Farmsum Groningen Seaports Warvenweg`, 'Farmsum'],
     [`${POLICE} Ter Apelkanaal Onbekendpad`, 'Ter Apelkanaal'],
     ['A1 Rijksstraatweg Haren Groningen 9752AH', 'Haren'],
+    ['A1 Hoofdweg Wagenborgen Delfzijl 9945AB', 'Wagenborgen'],
+    ['Prio 1 Hereweg Groningen Overval', 'Groningen'],
+    [`${FIRE} Engelberterweg Engelbert`, 'Groningen'],
     ['A1 Groningen Herestraat', 'Groningen'],
     ['A1 Ten Boer', 'Ten Boer'],
     [`${FIRE} Onbekendpad Bedum graag met spoed 011631`, 'Bedum'],
@@ -32,7 +35,7 @@ describe('place', () => {
     ['a cut-off name', 'Randstede Schee', 'Scheemda'],
   ])(
     'is recovered from %s when the street confirms it',
-    (_damage, address, place) => {
+    (_corruption, address, place) => {
       expect(parseText(`${FIRE} ${address}`, ['0400111'])!.place).toBe(place);
     },
   );
@@ -95,6 +98,8 @@ describe('namesakes in other provinces', () => {
     ['P 1 BNH-01 BR woning Groningenlaan Haarlem', []],
     ['A2 Ambu 07123 Spijk Rit 68355', ['0920123']],
     ['A2 Den Ham', []],
+    ['A1 13991 Kerkstraat Winsum 48213 regio 02', ['0120901']],
+    ['A1 13991 Tureluur 2761 Zevenhuizen 48213', ['0120901']],
     ['A1 Zuidbroek Kerkstraat BERGAB : 16153', ['1523999']],
     ['A1 12148 Rit 33601 Bergambacht Zuidbroek', ['0126999']],
     ['A1 Zuidbroek BERGAB : 16153', ['1523999']],

@@ -40,6 +40,17 @@ function evaluateMention(
   return isExternalPlace ? [{ mention, candidates: [] }] : [];
 }
 
+/** Prefers a mention that its address confirms. */
+function selectBestMention(
+  mentions: PlaceMention[],
+  context: SelectionContext,
+): PlaceSelection | undefined {
+  const selections = mentions.flatMap(mention =>
+    evaluateMention(mention, context),
+  );
+  return selections.find(isConfirmed) ?? selections[0];
+}
+
 /** A corrupted name counts only when the address confirms one reading of it. */
 function selectCorruptedPlace(
   context: SelectionContext,
@@ -69,20 +80,15 @@ export function selectPlace(
 ): PlaceSelection | undefined {
   const mentions = listPlaceMentions(layout);
   const context = { layout, evidence, mentions };
-  const selectBest = (options: PlaceMention[]): PlaceSelection | undefined => {
-    const selections = options.flatMap(mention =>
-      evaluateMention(mention, context),
-    );
-    return selections.find(isConfirmed) ?? selections[0];
-  };
-
   const positionedMentions = mentions.filter(mention =>
     isInPlacePosition(layout, mention),
   );
   if (positionedMentions.length === 0) {
-    return selectCorruptedPlace(context, 1) ?? selectBest(mentions);
+    return (
+      selectCorruptedPlace(context, 1) ?? selectBestMention(mentions, context)
+    );
   }
-  const selection = selectBest(positionedMentions);
+  const selection = selectBestMention(positionedMentions, context);
   // A bit error can leave the name of another place: "Gro~ingen", "Du Wilp".
   return selection?.candidates.length === 0 && evidence.indicatesGroningen
     ? (selectCorruptedPlace(context, countTokens(selection.mention) + 1) ??

@@ -31,3 +31,8 @@ export function findPostcodeArea(
     .map(({ key }) => areasByDigits.get(key.slice(0, 4)))
     .find(area => area?.placeName === place.name);
 }
+
+/** Whether `key` has the form of a postcode that the province lacks. */
+export function isExternalPostcode(key: string): boolean {
+  return POSTCODE_PATTERN.test(key) && !areasByDigits.has(key.slice(0, 4));
+}

@@ -8,8 +8,9 @@ import type { MessageLayout } from '../messageLayout';
 import { isGroningenVehicle } from '../vehicleNumbers';
 import { NORTHERN_TALK_GROUP } from '../vocabulary/keywords';
 
-/** How the helicopter's control room names Groningen. */
-const REGION_NUMBER_PATTERN = /\bregio 0?1\b/i;
+/** How the helicopter's control room names the destination: "regio 01". */
+const REGION_NUMBER_PATTERN = /\bregio 0?(\d\d?)\b/i;
+const GRONINGEN_REGION_NUMBER = '1';
 
 /** What a message tells about its region, apart from its address. */
 export interface RegionEvidence {
@@ -35,18 +36,20 @@ export function collectRegionEvidence(
   // Helicopters fly to every province.
   const callsHelicopter =
     capcodes.some(isHelicopterCode) || vehicleNumbers.some(isHelicopterCode);
+  const callsOtherRegionUnit =
+    hasOtherRegionCapcode ||
+    !vehicleNumbers.every(isGroningenVehicle) ||
+    (layout.talkGroup !== null && layout.talkGroup !== NORTHERN_TALK_GROUP);
+  const regionNumber = REGION_NUMBER_PATTERN.exec(layout.text)?.[1];
   return {
     callsGroningenUnit,
     indicatesGroningen:
       callsGroningenUnit ||
       capcodes.some(isProvincialMonitorCapcode) ||
-      REGION_NUMBER_PATTERN.test(layout.text),
-    indicatesOtherRegion:
-      !callsHelicopter &&
-      (hasOtherRegionCapcode ||
-        !vehicleNumbers.every(isGroningenVehicle) ||
-        (layout.talkGroup !== null &&
-          layout.talkGroup !== NORTHERN_TALK_GROUP)),
+      regionNumber === GRONINGEN_REGION_NUMBER,
+    indicatesOtherRegion: callsHelicopter
+      ? regionNumber !== undefined && regionNumber !== GRONINGEN_REGION_NUMBER
+      : callsOtherRegionUnit,
     isNorthernForm:
       layout.isPoliceForm || layout.talkGroup === NORTHERN_TALK_GROUP,
   };

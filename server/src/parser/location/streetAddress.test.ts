@@ -115,6 +115,10 @@ describe('site', () => {
     });
   });
 
+  it.each(['OVDG', 'OvD-G', 'Lifeliner3'])('excludes the role %s', role => {
+    expect(parseText(`A1 ${role} Hereweg Groningen`)!.siteName).toBeNull();
+  });
+
   it('restores the capitals that a feed dropped', () => {
     expect(
       parseText('p 1 br onderwijs obs de huifkar kerkpad woltersum')!.siteName,

@@ -33,7 +33,7 @@ export const ASSISTANCE_CLASSES: ClassTable = {
   ],
   hazardousMaterials: [
     [
-      'ongeval gev. stof|ongeval gevaarlijke stof|ibgs|ibgs overig',
+      'ongeval gev. stof|ongeval weg gev. stof|ongeval gevaarlijke stof|ibgs|ibgs overig',
       'Incident met gevaarlijke stof',
       SUBSTANCE_REFINEMENTS,
     ],
@@ -50,7 +50,7 @@ export const ASSISTANCE_CLASSES: ClassTable = {
     ['dier in problemen', 'Dier in nood'],
     ['dier in put/kelder', 'Dier in put of kelder'],
     ['dier in/op ijs', 'Dier in nood op het ijs'],
-    ['dier op hoogte', 'Dier op hoogte'],
+    ['dier op hoogte', 'Dier vast op hoogte'],
     ['dier te water', 'Dier te water'],
   ],
   lift: [['liftopsluiting', 'Opgesloten in lift']],
@@ -65,7 +65,7 @@ export const ASSISTANCE_CLASSES: ClassTable = {
     ['ass. pol|ass. politie|assistentie politie', 'Assistentie voor politie'],
     [
       'dienstverlening|dv|dv aan derden|dv brw|dv multi|dv wegvervoer|dienst aan derden',
-      'Dienstverlening',
+      'Brandweer verleent hulp',
       TASK_REFINEMENTS,
     ],
     [
@@ -76,7 +76,7 @@ export const ASSISTANCE_CLASSES: ClassTable = {
     ['tilassistentie', 'Tilhulp voor ambulance'],
     ['afhijsen', 'Patiënt naar beneden takelen'],
     ['buitensluiting', 'Bewoner buitengesloten'],
-    ['bijstand', 'Bijstand'],
+    ['bijstand', 'Brandweer verleent bijstand'],
     ['opstarten logistiek|ophalen ademlucht', 'Logistieke ondersteuning'],
   ],
   other: [
@@ -98,7 +98,7 @@ export const ACCIDENT_CLASSES: ClassTable = {
       ROAD_REFINEMENTS,
     ],
     [
-      'letsel|ongeval letsel|ongeval wegvervoer letsel|hv weg letsel|aanrijding letsel',
+      'letsel|hv letsel|ongeval letsel|ongeval wegvervoer letsel|hv weg letsel|aanrijding letsel',
       'Ongeval met letsel',
     ],
     [
@@ -109,7 +109,7 @@ export const ACCIDENT_CLASSES: ClassTable = {
   accident: [
     ['ongeval', 'Ongeval', TASK_REFINEMENTS],
     [
-      'ongeval spoor|ongeval spoorvervoer|hv spoor|spoor incident',
+      'ongeval spoor|ongeval spoorvervoer|hv spoor|hv spoor letsel|spoor incident',
       'Ongeval op het spoor',
     ],
     ['ongeval luchtvaart|hv luchtvaart', 'Luchtvaartongeval'],
@@ -132,6 +132,9 @@ export const ACCIDENT_CLASSES: ClassTable = {
       'Schip of watersporter in problemen',
     ],
     ['schip in nood|vaartuig in problemen|mayday', 'Schip in nood'],
-    ['ongeval water|ongeval scheepvaart|waterongeval', 'Ongeval op het water'],
+    [
+      'ongeval water|ongeval op water|ongeval scheepvaart|waterongeval',
+      'Ongeval op het water',
+    ],
   ],
 };

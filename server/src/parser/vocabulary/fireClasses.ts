@@ -2,6 +2,12 @@ import type { ClassRow, ClassTable, Refinement } from './incidentClass';
 
 const CHIMNEY: Refinement = ['schoorsteen', 'Schoorsteenbrand', 'chimneyFire'];
 
+/** Later tasks keep the class of the fire, but report no new one. */
+const FOLLOW_UP_REFINEMENTS: Refinement[] = [
+  ['tbo', 'Brandonderzoek'],
+  ['nablussen', 'Nablussen'],
+];
+
 const HOME_REFINEMENTS: Refinement[] = [
   CHIMNEY,
   ['keuken', 'Keukenbrand'],
@@ -37,16 +43,20 @@ const VEHICLE_REFINEMENTS: Refinement[] = [
   ['bouwvoert', 'Landbouw- of bouwvoertuig in brand'],
 ];
 
-/** Control rooms write "BR woning"; police and some feeds "Brand woning". */
+/** Control rooms write "BR woning"; others "Brand woning" or "Woningbrand". */
 function defineFire(
   objects: string,
   headline: string,
-  refinements?: Refinement[],
+  refinements: Refinement[] = [],
 ): ClassRow {
   const phrases = objects
     .split('|')
-    .flatMap(object => [`br ${object}`, `brand ${object}`]);
-  return [[...phrases, headline].join('|'), headline, refinements];
+    .flatMap(object => [`br ${object}`, `brand ${object}`, `${object}brand`]);
+  return [
+    [...phrases, headline].join('|'),
+    headline,
+    [...FOLLOW_UP_REFINEMENTS, ...refinements],
+  ];
 }
 
 export const FIRE_CLASSES: ClassTable = {
@@ -76,6 +86,7 @@ export const FIRE_CLASSES: ClassTable = {
   ],
   outdoorFire: [
     defineFire('buiten', 'Buitenbrand'),
+    defineFire('buiten industrie', 'Brand op bedrijfsterrein'),
     defineFire('afval', 'Afvalbrand'),
     defineFire('berm|berm/bosschage', 'Bermbrand'),
   ],
@@ -96,7 +107,7 @@ export const FIRE_CLASSES: ClassTable = {
   ],
   automaticAlarm: [
     [
-      'oms|oms br|oms brandmelding|oms beheerssysteem|pac|pac brandmelding|autom. brand|automatische brandmelding|brandmelding',
+      'oms|oms br|oms brandmelding|oms beheerssysteem|oms br beheerssyst.|pac|pac brandmelding|autom. brand|automatische brandmelding|brandmelding',
       'Automatisch brandalarm',
     ],
     [

@@ -11,10 +11,14 @@ export const MESSAGE_TYPE_PHRASES: [string, MessageType][] = [
   ['test|testmelding|testoproep|testalarm|testbericht|proefalarm', 'test'],
   ['oefening|oef|systeemoefening', 'exercise'],
   [
-    'intrekken|ingetrokken|vervalt|vervallen|annuleren|geannuleerd|cancel|gecanceld',
+    'intrekken|ingetrokken|vervalt|vervallen|annuleren|geannuleerd|cancel|gecanceld|komt niet meer',
     'cancellation',
   ],
   ['contact|bellen|bel oc|svp bel|afstemverzoek', 'notice'],
+  [
+    'afgesloten|weer vrij|brandkraan|buiten dienst|inzetbaar|gepasseerd|nabespreking|evaluatie',
+    'notice',
+  ],
 ];
 
 /** For a message of that type that names no incident class. */
@@ -44,8 +48,9 @@ export const DETAIL_PHRASES = `
   elektriciteit|flat|gaslekkage|gaslucht|hand crew|herbezetting|hoekwoning|
   inhijsen|inzet aed|keet/hok/schuurtje|kelder|keuken|koolmonoxide|
   land-/bouwvoert|leegstaand pand|letsel|lichte thv|loods/grote schuur|
-  los dak/geveldeel|los object|meervoudig|meterkast|meting|motor|oefening|
-  ondergronds|ovd-b|ovd-bz|patientverv. ruw ter.|personenauto|portiekwoning|
+  los dak/geveldeel|los object|meervoudig|met brand|meterkast|meting|motor|
+  nablussen|oefening|ondergronds|ovd-b|ovd-bz|ovd-g|patientverv. ruw ter.|
+  personenauto|portiekwoning|
   reanimatie|rietendak|schoorsteen|scooter|sectie brw.|soort lucht: benzine|
   soort stremming: pechgeval|tbo|team digitale verkenning|tilassistentie|
   uitbr.: laag|uitbr.: normaal|uitbr.: hoog|uitbr.: zeer hoog|veetakel|
@@ -58,12 +63,12 @@ export const PRIORITY_PREFIX_WORDS = createWordSet(`
 
 /** Words beside the numbers of a ride, before or after the address. */
 export const RIDE_WORDS = createWordSet(`
-  ambu dia rit bon regio icnum vws directe inzet vervalt mka glm mmt`);
+  ambu dia rit bon regio icnum vws directe inzet vervalt mka glm mmt ovdg`);
 
 /** The number after one of these words is not a vehicle's. */
 export const REFERENCE_WORDS = createWordSet('rit bon icnum gms ref');
 
 /** Stay in capitals when the letter case of a text is restored. */
 export const ACRONYMS = createWordSet(`
-  azc bv cbs ggz grip knrm kwc mka mkb mknn mmt ns obs oc ovd umcg wzc zkh
-  nz oz zz wz`);
+  azc bnn bv cbs ggd ggz gms grip hovd knrm kwc mka mkb mknn mmt ns obs oc ovd
+  ovdg ts umcg wzc zcc zkh nz oz zz wz`);

@@ -16,7 +16,10 @@ export const MEDICAL_CLASSES: ClassTable = {
   medical: [['spoed ambu|spoed ambulance', RIDE_HEADLINES[1]]],
   resuscitation: [['reanimatie|inzet aed', 'Reanimatie']],
   helicopter: [
-    ['mmt|mmt inzet|heli|heli inzet|traumaheli|lifeliner', HELICOPTER_HEADLINE],
+    [
+      'mmt|mmt inzet|heli|heli inzet|traumaheli|lifeliner|lifeliner 1|lifeliner 2|lifeliner 3|lifeliner 4',
+      HELICOPTER_HEADLINE,
+    ],
   ],
   relocation: [['vws|graag posten', 'Ambulance paraat op andere post']],
   other: [['einde vws', 'Ambulance terug naar eigen post']],
