@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const AD_ICONS = [
+const AD_ICONS = [
   'smokeDetector',
   'chimney',
   'extinguisher',

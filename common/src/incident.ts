@@ -8,8 +8,8 @@ export const SERVICES = ['fire', 'ambulance', 'police'] as const;
 export const PRIORITIES = [1, 2, 3] as const;
 /** In ascending order. */
 export const ESCALATION_LEVELS = ['medium', 'large', 'veryLarge'] as const;
-export const LOCATION_PRECISIONS = ['road', 'street', 'place'] as const;
-export const MESSAGE_TYPES = [
+const LOCATION_PRECISIONS = ['road', 'street', 'place'] as const;
+const MESSAGE_TYPES = [
   'dispatch',
   'cancellation',
   'exercise',

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@torenwacht/common/time';
-import type { FragmentFlag } from '../../server/src/ingest/receiver/messageParts';
-
-const FRAME_DURATION_MS = 1875;
-const FRAMES_PER_CYCLE = 128;
+import {
+  FRAME_DURATION_MS,
+  FRAMES_PER_CYCLE,
+  type FragmentFlag,
+} from '../../server/src/ingest/receiver/messageParts';
 
 export interface ReceiverLineFields {
   time: Date;

@@ -1,7 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-import { registerCleanup } from '../../server/test/cleanup';
+import { writeTemporaryFile } from '../../server/test/temporaryFile';
 import { readReplay } from './replay';
 
 const NOW = new Date('2026-06-01T12:00:00Z');
@@ -10,12 +7,8 @@ const FIRST_LINE =
 const LAST_LINE =
   'FLEX|2025-12-27 10:30:00|1600/2/K/A|07.064|000401998|ALN|last';
 
-async function writeLog(lines) {
-  const directory = await mkdtemp(path.join(os.tmpdir(), 'replay-'));
-  registerCleanup(() => rm(directory, { recursive: true }));
-  const filePath = path.join(directory, 'receiver.log');
-  await writeFile(filePath, lines.join('\n'));
-  return filePath;
+function writeLog(lines) {
+  return writeTemporaryFile(lines.join('\n'));
 }
 
 it('shifts the log so that its newest message is from now', async () => {

@@ -1,15 +1,14 @@
 import { once } from 'node:events';
 import net, { type AddressInfo } from 'node:net';
 import { registerCleanup } from '../test/cleanup';
-import { spawnServerProcess } from '../test/serverProcess';
 import { startTcpProxy } from '../test/tcpProxy';
 import { createEmptyTestDatabase, hasBlockedQuery } from '../test/testDatabase';
+import { spawnTestServer } from '../test/testServer';
 import { waitUntil } from '../test/waitUntil';
 
 async function startTestProcess() {
   const { url, pool } = await createEmptyTestDatabase();
-  const serverProcess = await spawnServerProcess({ DATABASE_URL: url });
-  registerCleanup(() => serverProcess.stop('SIGKILL'));
+  const serverProcess = await spawnTestServer({ DATABASE_URL: url });
   return { serverProcess, pool };
 }
 
@@ -56,19 +55,16 @@ it('finishes a request in progress and exits with code 0 on SIGTERM', async () =
 
 describe('exits with code 1 and one line', () => {
   it('for invalid configuration', async () => {
-    await expect(spawnServerProcess({})).rejects.toThrow(
+    await expect(spawnTestServer({})).rejects.toThrow(
       /code 1: Invalid configuration: DATABASE_URL is required\n$/,
     );
   });
 
   it('for an unreachable database', async () => {
     const proxy = await startTcpProxy((await createEmptyTestDatabase()).url);
-    registerCleanup(proxy.close);
     proxy.disconnect();
 
-    await expect(
-      spawnServerProcess({ DATABASE_URL: proxy.url }),
-    ).rejects.toThrow(
+    await expect(spawnTestServer({ DATABASE_URL: proxy.url })).rejects.toThrow(
       /code 1: Cannot connect to PostgreSQL at 127\.0\.0\.1:.*DATABASE_URL.*\n$/,
     );
   });
@@ -78,7 +74,7 @@ describe('exits with code 1 and one line', () => {
     const port = await occupyPort();
 
     await expect(
-      spawnServerProcess({ DATABASE_URL: url, PORT: String(port) }),
+      spawnTestServer({ DATABASE_URL: url, PORT: String(port) }),
     ).rejects.toThrow(/code 1: Cannot listen on port \d+: .*change PORT.*\n$/);
   });
 });

@@ -3,11 +3,9 @@ import { buildIncident } from '../../dev/fixtures/buildIncident';
 import { systemClock, type Clock } from '../src/clock';
 import type { Database } from '../src/database/database';
 import { listIncidents } from '../src/incidents/incidentQueries';
-import {
-  createIncidentWriter,
-  type ParsedMessage,
-  type StoreCounts,
-} from '../src/incidents/incidentWriter';
+import type { ParsedMessage } from '../src/incidents/incidentRow';
+import { createIncidentWriter } from '../src/incidents/incidentWriter';
+import type { StoreCounts } from '../src/incidents/writePlan';
 import type { PagerMessage } from '../src/ingest/pagerMessage';
 
 export const BASE_TIME = '2026-01-01T12:00:00.000Z';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import net, { type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { registerCleanup } from './cleanup';
 
 const POSTGRES_PORT = 5432;
 
@@ -15,7 +16,7 @@ export interface TcpProxy {
   close(): Promise<void>;
 }
 
-/** Starts a loopback proxy through which a test cuts its own connections. */
+/** Starts a loopback proxy through which the current test cuts connections. */
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
@@ -45,6 +46,12 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     sockets.forEach(socket => socket.destroy());
   }
 
+  async function close(): Promise<void> {
+    disconnect();
+    await once(server.close(), 'close');
+  }
+
+  registerCleanup(close);
   return {
     url: url.href.replace(/\/$/, ''),
     disconnect,
@@ -58,9 +65,6 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
       }
       state = 'connected';
     },
-    async close() {
-      disconnect();
-      await once(server.close(), 'close');
-    },
+    close,
   };
 }

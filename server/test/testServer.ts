@@ -6,6 +6,7 @@ import { createServer, type ServerOptions } from '../src/createServer';
 import type { Environment } from '../src/environment';
 import { createLogger } from '../src/logger';
 import { registerCleanup } from './cleanup';
+import { spawnServerProcess, type ServerProcess } from './serverProcess';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 export interface TestServerOptions extends Partial<
@@ -42,4 +43,13 @@ export async function createTestServer({
   registerCleanup(() => server.close());
   await server.ready();
   return { server, url, pool, database };
+}
+
+/** Spawns a server process that is killed after the current test. */
+export async function spawnTestServer(
+  environment: Environment,
+): Promise<ServerProcess> {
+  const serverProcess = await spawnServerProcess(environment);
+  registerCleanup(() => serverProcess.stop('SIGKILL'));
+  return serverProcess;
 }

@@ -16,7 +16,6 @@ import { createPool } from './pool';
 async function createProxiedServer() {
   const { url, database: directDatabase } = await createTestDatabase();
   const proxy = await startTcpProxy(url);
-  registerCleanup(proxy.close);
   const metricsRegistry = new Registry();
   const testServer = await createTestServer({
     testDatabase: connectTestDatabase(proxy.url),

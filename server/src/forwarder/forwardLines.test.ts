@@ -2,11 +2,9 @@ import { rm } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { registerCleanup } from '../../test/cleanup';
 import { createFakeClock } from '../../test/fakeClock';
-import {
-  createSpoolDirectory,
-  listSpooledLines,
-} from '../../test/ingest/forwarderProcess';
+import { listSpooledLines } from '../../test/ingest/forwarderProcess';
 import { startHttpStub } from '../../test/ingest/httpStub';
+import { createTemporaryDirectory } from '../../test/temporaryFile';
 import { waitUntil } from '../../test/waitUntil';
 import { createLogger } from '../logger';
 import { forwardLines } from './forwardLines';
@@ -33,7 +31,7 @@ async function startForwarder(getFailure = () => null, directory = undefined) {
     acceptedLines.push(...request.body.split('\n').filter(Boolean));
     return { body: JSON.stringify(EMPTY_RESULT) };
   });
-  const spoolDirectory = directory ?? (await createSpoolDirectory());
+  const spoolDirectory = directory ?? (await createTemporaryDirectory());
   const input = new PassThrough();
   const logLines = [];
   const errorMessage = forwardLines({

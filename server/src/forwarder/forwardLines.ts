@@ -11,7 +11,7 @@ import { readLines } from './readLines';
 import { createSendQueue } from './sendQueue';
 import { openSpool } from './spool';
 
-/** The forwarder must exit, or a supervisor never restarts a dead receiver. */
+/** The forwarder must exit, or a supervisor never restarts the pipeline. */
 const DRAIN_TIMEOUT_MS = MINUTE_MS;
 
 interface ForwardOptions {

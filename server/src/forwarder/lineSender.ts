@@ -38,7 +38,7 @@ export function createLineSender({
     }
   }
 
-  /** Probes with an empty request, which tells an outage from a bad line. */
+  /** Probes with an empty request, which fails only during an outage. */
   async function waitUntilAvailable(): Promise<void> {
     const startMs = performance.now();
     let loggedReason: string | null = null;

@@ -165,14 +165,12 @@ export async function saveRows(
     .execute();
 }
 
-/** Returns the number of deleted incidents. */
 export async function deleteIncidentsReceivedBefore(
   database: Database,
   cutoffTime: Date,
-): Promise<number> {
-  const { numDeletedRows } = await database
+): Promise<void> {
+  await database
     .deleteFrom('incidents')
     .where('receivedAt', '<', cutoffTime)
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
+    .execute();
 }

@@ -14,8 +14,6 @@ import {
 } from './incidentRow';
 import { planWrites, type StoreCounts } from './writePlan';
 
-export type { ParsedMessage, StoreCounts };
-
 export interface DeliveryQueue {
   /** `previousIncident` is the version before a merge, or null if it is new. */
   queueDelivery(

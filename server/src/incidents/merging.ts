@@ -74,7 +74,7 @@ function countKnownFields({ service, place, siteName }: IncidentRow): number {
 
 /**
  * Unites the capcodes under the identity of `storedRow`. The parsed fields come
- * from `row` only if its capcodes told the parser more.
+ * from `row` only if it has more known fields.
  */
 export function mergeRows(
   storedRow: IncidentRow,

@@ -5,12 +5,12 @@ import {
   buildAlarmText,
   buildAlarmTexts,
   formatAlarmLine,
+  getLastMessageAt,
   listStoredIncidents,
   listStoredTexts,
   postLines,
 } from '../../test/ingest/ingestRequests';
 import { createTestServer } from '../../test/testServer';
-import { getLastMessageAt } from './sourceStatus';
 
 const NOW = '2026-07-01T12:00:00.000Z';
 const EARLIER = new Date('2026-07-01T11:58:00Z');

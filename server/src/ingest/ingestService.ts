@@ -1,7 +1,8 @@
 import type { UnitIndex } from '@torenwacht/common/units';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import type { IncidentWriter, StoreCounts } from '../incidents/incidentWriter';
+import type { IncidentWriter } from '../incidents/incidentWriter';
+import type { StoreCounts } from '../incidents/writePlan';
 import { parseIncident } from '../parser/parseIncident';
 import { splitIntoChunks } from '../splitIntoChunks';
 import { restoreClampedTimes } from './clampedTimes';

@@ -29,11 +29,3 @@ export function listSourceStatuses(
     .orderBy('lastMessageAt', 'desc')
     .execute();
 }
-
-/** Returns the newest source time of any message, from anywhere in the country. */
-export async function getLastMessageAt(
-  database: Database,
-): Promise<Date | null> {
-  const [newestStatus] = await listSourceStatuses(database);
-  return newestStatus?.lastMessageAt ?? null;
-}

@@ -9,7 +9,7 @@ export async function runWithWriteLock(
   database: Database,
   write: (transaction: Database) => Promise<unknown>,
 ): Promise<void> {
-  const lockQuery = sql`select pg_advisory_xact_lock(hashtext('source tables'))`;
+  const lockQuery = sql`SELECT pg_advisory_xact_lock(hashtext('source tables'))`;
   await database.transaction().execute(async transaction => {
     await lockQuery.execute(transaction);
     await write(transaction);

@@ -7,6 +7,7 @@ import {
   listAllIncidents,
   storeMessages,
 } from '../../test/incidentStore';
+import { buildSubscription } from '../../test/push/buildSubscription';
 import { createTestDatabase } from '../../test/testDatabase';
 import { createTestServer } from '../../test/testServer';
 import { saveSubscription } from '../subscriptions/subscriptionQueries';
@@ -29,15 +30,7 @@ it.each([
 it('deletes an idle subscription', async () => {
   const testDatabase = await createTestDatabase();
   const clock = createFakeClock(BASE_TIME);
-  const subscription = v.parse(subscriptionSchema, {
-    installId: '0b8f6a52-6f3e-4c1d-9a77-3d2f1c5e8b90',
-    pushToken: 'push-token',
-    platform: 'ios',
-    tone: 'station',
-    services: ['fire'],
-    places: null,
-    updatedAt: BASE_TIME,
-  });
+  const subscription = v.parse(subscriptionSchema, buildSubscription());
   await saveSubscription(testDatabase.database, subscription, clock.getTime());
   clock.advanceTime(365 * DAY_MS);
 

@@ -1,36 +1,20 @@
-import { registerCleanup } from '../cleanup';
-import {
-  createSpoolDirectory,
-  listSpooledLines,
-  spawnForwarder,
-} from '../ingest/forwarderProcess';
+import { listSpooledLines, spawnForwarder } from '../ingest/forwarderProcess';
 import {
   buildAlarmTexts,
   formatAlarmLine,
   listStoredTexts,
 } from '../ingest/ingestRequests';
-import { spawnServerProcess } from '../serverProcess';
 import { startTcpProxy } from '../tcpProxy';
+import { createTemporaryDirectory } from '../temporaryFile';
 import { createTestDatabase } from '../testDatabase';
+import { spawnTestServer } from '../testServer';
 import { waitUntil } from '../waitUntil';
 
 const TEXTS = buildAlarmTexts(6);
 const LINES = TEXTS.map(text => formatAlarmLine(text));
 
-async function startProxy(targetUrl) {
-  const proxy = await startTcpProxy(targetUrl);
-  registerCleanup(proxy.close);
-  return proxy;
-}
-
-async function startServer(environment) {
-  const server = await spawnServerProcess(environment);
-  registerCleanup(() => server.stop('SIGKILL'));
-  return server;
-}
-
 async function startForwarder(ingestUrl, overrides = {}) {
-  const spoolDirectory = await createSpoolDirectory();
+  const spoolDirectory = await createTemporaryDirectory();
   const environment = {
     INGEST_URL: ingestUrl,
     SPOOL_DIRECTORY: spoolDirectory,
@@ -55,7 +39,7 @@ async function getDatabaseState(server) {
 
 it('loses no line while the server is killed and restarted', async () => {
   const { url, database } = await createTestDatabase();
-  const server = await startServer({ DATABASE_URL: url });
+  const server = await spawnTestServer({ DATABASE_URL: url });
   const forwarder = await startForwarder(server.url);
   forwarder.writeLines(LINES.slice(0, 2));
   await waitUntilStored(database, 2);
@@ -63,7 +47,7 @@ it('loses no line while the server is killed and restarted', async () => {
   await server.stop('SIGKILL');
   forwarder.writeLines(LINES.slice(2));
   await waitUntil(() => forwarder.getOutput().includes('unreachable'));
-  await startServer({ DATABASE_URL: url, PORT: new URL(server.url).port });
+  await spawnTestServer({ DATABASE_URL: url, PORT: new URL(server.url).port });
 
   expect(await forwarder.endInput()).toBe(0);
   expect(await listStoredTexts(database)).toEqual(TEXTS);
@@ -71,8 +55,8 @@ it('loses no line while the server is killed and restarted', async () => {
 
 it('loses no line when the forwarder is killed during an outage', async () => {
   const { url, database } = await createTestDatabase();
-  const server = await startServer({ DATABASE_URL: url });
-  const network = await startProxy(server.url);
+  const server = await spawnTestServer({ DATABASE_URL: url });
+  const network = await startTcpProxy(server.url);
   const forwarder = await startForwarder(network.url);
   network.disconnect();
   forwarder.writeLines(LINES.slice(0, 4));
@@ -91,7 +75,7 @@ it('loses no line when the forwarder is killed during an outage', async () => {
 
 it('sends the lines of a run with a wrong token once it is corrected', async () => {
   const { url, database } = await createTestDatabase();
-  const server = await startServer({ DATABASE_URL: url });
+  const server = await spawnTestServer({ DATABASE_URL: url });
   const forwarder = await startForwarder(server.url, { INGEST_TOKEN: 'wrong' });
   forwarder.writeLines(LINES);
   expect(await forwarder.endInput()).toBe(1);
@@ -103,8 +87,8 @@ it('sends the lines of a run with a wrong token once it is corrected', async () 
 
 it('reports a cut database connection and loses no line across it', async () => {
   const { url, database } = await createTestDatabase();
-  const databaseProxy = await startProxy(url);
-  const server = await startServer({ DATABASE_URL: databaseProxy.url });
+  const databaseProxy = await startTcpProxy(url);
+  const server = await spawnTestServer({ DATABASE_URL: databaseProxy.url });
   const forwarder = await startForwarder(server.url);
   forwarder.writeLines(LINES.slice(0, 2));
   await waitUntilStored(database, 2);

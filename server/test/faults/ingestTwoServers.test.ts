@@ -1,19 +1,17 @@
 import { splitIntoChunks } from '../../src/splitIntoChunks';
-import { registerCleanup } from '../cleanup';
 import {
   buildAlarmTexts,
   formatAlarmLine,
   INGEST_HEADERS,
 } from '../ingest/ingestRequests';
-import { spawnServerProcess } from '../serverProcess';
 import { createTestDatabase } from '../testDatabase';
+import { spawnTestServer } from '../testServer';
 
 async function startServer(databaseUrl) {
-  const server = await spawnServerProcess({
+  const server = await spawnTestServer({
     DATABASE_URL: databaseUrl,
     RATE_LIMIT_PER_MINUTE: '1000000',
   });
-  registerCleanup(() => server.stop('SIGKILL'));
   return server.url;
 }
 

@@ -1,18 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEV_INGEST_TOKEN } from '../../../dev/credentials';
 import type { Environment } from '../../src/environment';
 import { registerCleanup } from '../cleanup';
 import { REPOSITORY_ROOT } from '../serverProcess';
-
-export async function createSpoolDirectory(): Promise<string> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'torenwacht-spool-'));
-  registerCleanup(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 export async function listSpooledLines(directory: string): Promise<string[]> {
   const fileNames = (await readdir(directory)).sort();

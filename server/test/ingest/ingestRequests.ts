@@ -2,7 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { DEV_INGEST_TOKEN } from '../../../dev/credentials';
 import { formatReceiverLine } from '../../../dev/receiver/formatReceiverLine';
 import type { Database } from '../../src/database/database';
-import { listIncidents } from '../../src/incidents/incidentQueries';
+import { listSourceStatuses } from '../../src/ingest/sourceStatus';
+import { listAllIncidents } from '../incidentStore';
 
 export const INGEST_HEADERS = {
   authorization: `Bearer ${DEV_INGEST_TOKEN}`,
@@ -33,11 +34,15 @@ export function postLines(server: FastifyInstance, lines: string[]) {
 
 /** In commit order. */
 export async function listStoredIncidents(database: Database) {
-  const incidents = await listIncidents(database, { limit: 10_000 });
-  return incidents.reverse();
+  return (await listAllIncidents(database)).reverse();
 }
 
 export async function listStoredTexts(database: Database): Promise<string[]> {
   const incidents = await listStoredIncidents(database);
   return incidents.map(incident => incident.rawText);
+}
+
+export async function getLastMessageAt(database: Database) {
+  const [newestStatus] = await listSourceStatuses(database);
+  return newestStatus?.lastMessageAt ?? null;
 }

@@ -2,28 +2,28 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create table source_statuses (
-      source text primary key,
-      last_message_at timestamptz not null
+    CREATE TABLE source_statuses (
+      source text PRIMARY KEY,
+      last_message_at timestamptz NOT NULL
     );
 
-    create table message_parts (
-      id bigint generated always as identity primary key,
-      line_hash text not null unique,
-      flag text not null,
-      frame text not null,
-      capcodes text[] not null,
-      text text not null,
-      source_time timestamptz not null,
-      dispatched_at timestamptz not null,
-      is_joined boolean not null default false
+    CREATE TABLE message_parts (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      line_hash text NOT NULL UNIQUE,
+      flag text NOT NULL,
+      frame text NOT NULL,
+      capcodes text[] NOT NULL,
+      text text NOT NULL,
+      source_time timestamptz NOT NULL,
+      dispatched_at timestamptz NOT NULL,
+      is_joined boolean NOT NULL DEFAULT false
     );
 
-    create table clamped_times (
-      source_time timestamptz not null,
-      text_hash text not null,
-      dispatched_at timestamptz not null,
-      primary key (source_time, text_hash)
+    CREATE TABLE clamped_times (
+      source_time timestamptz NOT NULL,
+      text_hash text NOT NULL,
+      dispatched_at timestamptz NOT NULL,
+      PRIMARY KEY (source_time, text_hash)
     );
   `.execute(database);
 }

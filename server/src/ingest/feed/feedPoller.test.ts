@@ -6,6 +6,7 @@ import { startHttpStub } from '../../../test/ingest/httpStub';
 import {
   buildAlarmText,
   formatAlarmLine,
+  getLastMessageAt,
   listStoredIncidents,
   listStoredTexts,
   postLines,
@@ -13,7 +14,6 @@ import {
 import { createTestServer } from '../../../test/testServer';
 import { waitUntil } from '../../../test/waitUntil';
 import { createLogger } from '../../logger';
-import { getLastMessageAt } from '../sourceStatus';
 import { createFeedPoller, getPollDelayMs } from './feedPoller';
 
 const NOW = '2026-07-01T12:00:00.000Z';

@@ -5,12 +5,12 @@ import { createFakeClock } from '../../../test/fakeClock';
 import { formatRssFeed } from '../../../test/ingest/formatRssFeed';
 import {
   buildAlarmText,
+  getLastMessageAt,
   listStoredTexts,
 } from '../../../test/ingest/ingestRequests';
 import { createTestDatabase } from '../../../test/testDatabase';
 import { createIncidentWriter } from '../../incidents/incidentWriter';
 import { createIngestService } from '../ingestService';
-import { getLastMessageAt } from '../sourceStatus';
 import { parseFeed } from './parseFeed';
 
 const NOW = '2026-07-01T12:00:00Z';

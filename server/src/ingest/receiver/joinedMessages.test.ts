@@ -114,8 +114,8 @@ it('stores a first fragment once later traffic shows that the rest was lost', as
 });
 
 describe('when an incident cannot be stored', () => {
-  const refuseIncidents = sql`alter table incidents add constraint refuse check (false)`;
-  const acceptIncidents = sql`alter table incidents drop constraint refuse`;
+  const refuseIncidents = sql`ALTER TABLE incidents ADD CONSTRAINT refuse CHECK (false)`;
+  const acceptIncidents = sql`ALTER TABLE incidents DROP CONSTRAINT refuse`;
 
   it('joins the fragments when the last line is retried', async () => {
     const { postInOrder, database } = await createServerPair();

@@ -64,8 +64,7 @@ export function matchMessageLayout(body: string): LineFields | null {
     const groups = layout.exec(body)?.groups;
     if (groups) {
       const { frame = '', capcodes = '', text = '' } = groups;
-      const { time, members, flag, status } = groups;
-      return { time, frame, capcodes, members, flag, status, text };
+      return { ...groups, frame, capcodes, text };
     }
   }
   return null;

@@ -26,13 +26,13 @@ export async function insertParts(
   });
   // One JSON parameter, because a backlog exceeds the 65,535 of a statement.
   const query = sql`
-    insert into message_parts
+    INSERT INTO message_parts
       (line_hash, flag, frame, capcodes, text, source_time, dispatched_at)
-    select * from json_to_recordset(${JSON.stringify(rows)}) as part (
+    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS part (
       "lineHash" text, flag text, frame text, capcodes text[], text text,
       "sourceTime" timestamptz, "dispatchedAt" timestamptz
     )
-    on conflict do nothing
+    ON CONFLICT DO NOTHING
   `;
   await runWithWriteLock(database, transaction => query.execute(transaction));
   return new Set(rows.map(({ lineHash }) => lineHash));
@@ -41,8 +41,8 @@ export async function insertParts(
 /** Returns the unjoined parts, and the joined ones that they may belong to. */
 export function listCandidateParts(database: Database): Promise<StoredPart[]> {
   const earliestTime = sql<Date>`(
-    select min(source_time) - interval '2 minutes'
-    from message_parts where not is_joined
+    SELECT min(source_time) - INTERVAL '2 minutes'
+    FROM message_parts WHERE NOT is_joined
   )`;
   return database
     .selectFrom('messageParts')
@@ -60,8 +60,8 @@ export async function markPartsJoined(
     return;
   }
   const query = sql`
-    update message_parts set is_joined = true
-    where id = any(${parts.map(({ id }) => id)}) and not is_joined
+    UPDATE message_parts SET is_joined = true
+    WHERE id = ANY(${parts.map(({ id }) => id)}) AND NOT is_joined
   `;
   await runWithWriteLock(database, transaction => query.execute(transaction));
 }

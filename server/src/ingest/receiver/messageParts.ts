@@ -5,8 +5,8 @@ import { MAX_LINE_LENGTH, type SourceMessage } from '../pagerMessage';
 /** The longest source time between two parts of one message. */
 export const PART_TIMEOUT_MS = 30 * SECOND_MS;
 
-const FRAME_DURATION_MS = 1875;
-const FRAMES_PER_CYCLE = 128;
+export const FRAME_DURATION_MS = 1875;
+export const FRAMES_PER_CYCLE = 128;
 const FRAMES_PER_HOUR = 15 * FRAMES_PER_CYCLE;
 
 /** K is a whole text, F a fragment that continues, and C the last fragment. */
