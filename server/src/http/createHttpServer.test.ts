@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { postLines } from '../../test/ingest/ingestRequests';
 import { buildSubscription } from '../../test/push/buildSubscription';
 import { createTestServer } from '../../test/testServer';
 import { createLogger } from '../logger';
@@ -50,20 +51,33 @@ describe('the rate limit', () => {
     return (await server.inject({ url: '/ads', headers })).statusCode;
   }
 
-  it.each(['/incidents', '/unknown'])(
-    'answers a flood of %s with 429 and Retry-After',
-    async url => {
+  it.each([
+    { method: 'GET', url: '/incidents' },
+    { method: 'GET', url: '/unknown' },
+    { method: 'PUT', url: '/subscription' },
+  ])(
+    'answers a flood of $method $url with 429 and Retry-After',
+    async request => {
       const { server } = await createTestServer({
         environment: { RATE_LIMIT_PER_MINUTE: '1' },
       });
-      await server.inject(url);
+      await server.inject(request);
 
-      const response = await server.inject(url);
+      const response = await server.inject(request);
 
       expect(response.statusCode).toBe(429);
       expect(response.headers['retry-after']).toMatch(/^\d+$/);
     },
   );
+
+  it('does not apply to POST /ingest', async () => {
+    const { server } = await createTestServer({
+      environment: { RATE_LIMIT_PER_MINUTE: '1' },
+    });
+    await postLines(server, []);
+
+    expect((await postLines(server, [])).statusCode).toBe(200);
+  });
 
   it.each([
     ['counts clients behind a trusted proxy apart', 'true', '192.0.2.2', 200],
@@ -142,4 +156,16 @@ it('compresses a large response', async () => {
   });
 
   expect(response.headers['content-encoding']).toBe('gzip');
+});
+
+it.each([
+  ['/incidents', 'no-store'],
+  ['/health', 'no-store'],
+  ['/units', 'no-cache'],
+])('answers GET %s with Cache-Control: %s', async (url, expectedDirective) => {
+  const { server } = await createTestServer();
+
+  const response = await server.inject(url);
+
+  expect(response.headers['cache-control']).toBe(expectedDirective);
 });

@@ -38,6 +38,11 @@ export async function createHttpServer(
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
+  // A poll repeats its URL, so one cached response would hide new incidents.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   // A connection that is busy at shutdown would otherwise stay open afterwards.
   server.addHook('preClose', async () => {
     server.server.keepAliveTimeout = 1;

@@ -20,7 +20,9 @@ export const unitRoutes: FastifyPluginAsync<{
     },
     async (_request, reply) => {
       const { json, etag } = await unitCatalog.refreshTable();
-      reply.type('application/json').header('etag', etag);
+      reply
+        .type('application/json')
+        .headers({ etag, 'cache-control': 'no-cache' });
       return json;
     },
   );
