@@ -41,6 +41,7 @@ describe('messageType', () => {
     'P 2 BNN-01 BR buiten Hereweg Groningen 013593 graag contact MKB',
     'A2 Hereweg Groningen (gaarne contact MKA)',
     'MMT INZET, GRAAG BELLEN',
+    'GRIP 1 Eemshaven, graag contact meldkamer',
   ])('ignores the contact request in the dispatch "%s"', text => {
     expect(parseText(text, OFFICER_CAPCODES)!.messageType).toBe('dispatch');
   });

@@ -10,6 +10,8 @@ import { MESSAGE_TYPE_PHRASES } from './vocabulary/keywords';
 
 type TypeMatch = PhraseMatch<MessageType>;
 
+const LEADING_CALL_OUT_PATTERN = /^(inzet|spoed|grip)\b/i;
+
 const messageTypeIndex = createPhraseIndex(MESSAGE_TYPE_PHRASES);
 
 /** True for "geen oefening". */
@@ -48,12 +50,17 @@ function isDispatchRemark(
   layout: MessageLayout,
   hasStreet: boolean,
 ): boolean {
+  if (value !== 'notice') {
+    return false;
+  }
+  if (LEADING_CALL_OUT_PATTERN.test(layout.text)) {
+    return true;
+  }
   const { incidentClass, priorityCode, bodyIndex, trailerIndex } = layout;
   const describesIncident =
     incidentClass !== null || (hasStreet && !layout.isFreeText);
   const minRemarkIndex = incidentClass ? bodyIndex : trailerIndex;
   return (
-    value === 'notice' &&
     describesIncident &&
     (priorityCode?.priority === 1 || startIndex >= minRemarkIndex)
   );

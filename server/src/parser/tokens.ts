@@ -24,12 +24,17 @@ export function splitTokens(text: string): Token[] {
   const unbracketedText = text.replace(BRACKET_PAIR_PATTERN, pair =>
     ' '.repeat(pair.length),
   );
-  return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: word, index }) => ({
-    key: createKey(word),
-    startOffset: index,
-    endOffset: index + word.length,
-    isBracketed: unbracketedText[index] === ' ',
-  }));
+  let endOffset = 0;
+  return (text.match(TOKEN_PATTERN) ?? []).map(word => {
+    const startOffset = text.indexOf(word, endOffset);
+    endOffset = startOffset + word.length;
+    return {
+      key: createKey(word),
+      startOffset,
+      endOffset,
+      isBracketed: unbracketedText[startOffset] === ' ',
+    };
+  });
 }
 
 /** Returns a key that ignores letter case, spacing and punctuation. */

@@ -4,6 +4,7 @@ import type { Bridge } from '@torenwacht/common/unitTable';
 import { findLifeboatStation } from '../capcodes';
 import type { MessageLayout } from '../messageLayout';
 import { GERMANY, NORTHERN_PROVINCES } from '../vocabulary/placeWords';
+import { createPin, NO_ADDRESS, type Address } from './address';
 import {
   parseAddress,
   parseAdjacentAddress,
@@ -14,7 +15,7 @@ import type { PlaceMention } from './placeMentions';
 import { selectPlace } from './placeSelection';
 import { findPostcodeArea } from './postcodeAreas';
 import type { RegionEvidence } from './regionEvidence';
-import { createPin, NO_ADDRESS, type Address } from './streetAddress';
+import { parseRoadAddress } from './roadAddress';
 import { hasStreetEnding } from './unregisteredStreet';
 
 export type MessageLocation = Pick<
@@ -111,14 +112,19 @@ function locateSelection(
       });
 }
 
-/** Keeps the street of a message that was cut off before its place. */
+/** Keeps the street or road of a message that was cut off before its place. */
 function locateWithoutPlace(layout: MessageLayout): MessageLocation {
-  const bodyTokens = layout.tokens.slice(layout.bodyIndex, layout.trailerIndex);
-  const hasStreet = !layout.isFreeText && hasStreetEnding(bodyTokens);
-  return createLocation(
-    null,
-    hasStreet ? parseAddress(layout, bodyTokens, null) : NO_ADDRESS,
-  );
+  const { tokens, bodyIndex, trailerIndex } = layout;
+  if (layout.isFreeText) {
+    return createLocation(null, NO_ADDRESS);
+  }
+  const bodyTokens = tokens.slice(bodyIndex, trailerIndex);
+  // Without a place after it, a road position is part of the trailer.
+  const address = hasStreetEnding(bodyTokens)
+    ? parseAddress(layout, bodyTokens, null)
+    : layout.incidentClass &&
+      parseRoadAddress(layout, tokens.slice(bodyIndex), null);
+  return createLocation(null, address ?? NO_ADDRESS);
 }
 
 /** Locates by the addressed bridge, the text, or the lifeboat station. */

@@ -1,10 +1,11 @@
 import type { Place } from '@torenwacht/common/places';
 import type { MessageLayout } from '../messageLayout';
 import type { Token } from '../tokens';
+import { NO_ADDRESS, type Address } from './address';
 import type { PlaceMention } from './placeMentions';
 import { findPostcodeArea } from './postcodeAreas';
 import { parseRoadAddress } from './roadAddress';
-import { NO_ADDRESS, parseStreetAddress, type Address } from './streetAddress';
+import { parseStreetAddress } from './streetAddress';
 import { hasStreetEnding } from './unregisteredStreet';
 
 /** One place in the province that a mention can mean, with the address there. */

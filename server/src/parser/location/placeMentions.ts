@@ -1,8 +1,4 @@
-import {
-  PLACES,
-  type Coordinates,
-  type Place,
-} from '@torenwacht/common/places';
+import type { Place } from '@torenwacht/common/places';
 import type { MessageLayout } from '../messageLayout';
 import {
   createPhraseIndex,
@@ -10,30 +6,17 @@ import {
   matchPhrase,
   type PhraseMatch,
 } from '../phraseIndex';
-import { createNameKey, getKey, joinKeys, splitTokens } from '../tokens';
-import {
-  GERMAN_PLACES,
-  GERMANY,
-  HOME_PROVINCE,
-  PLACE_ALIASES,
-  PLACE_SUFFIXES,
-} from '../vocabulary/placeWords';
+import { getKey, joinKeys, splitTokens } from '../tokens';
+import { HOME_PROVINCE, PLACE_SUFFIXES } from '../vocabulary/placeWords';
 import { isCorruptedName } from './corruptedNames';
-import { groupByKey, readGazetteerFile } from './gazetteerFile';
+import {
+  getNamesakes,
+  LOCAL_PLACE_KEYS,
+  MUNICIPALITY_NAMES,
+  PLACE_KEYS,
+  type Namesakes,
+} from './placeRegister';
 import { listStreetsInPlace } from './streetRegister';
-
-export interface ExternalPlace {
-  name: string;
-  municipality: string | null;
-  province: string;
-  coordinates: Coordinates | null;
-}
-
-/** All places of one name, inside the province and outside it. */
-interface Namesakes {
-  localPlaces: Place[];
-  externalPlaces: ExternalPlace[];
-}
 
 /** A place name in a message, narrowed down by its suffix. */
 export interface PlaceMention extends Namesakes {
@@ -45,57 +28,12 @@ export interface PlaceMention extends Namesakes {
 const MIN_CORRUPTED_KEY_LENGTH = 3;
 const CORRUPTED_NAME_TOKEN_COUNTS = [3, 2, 1];
 
-const EXTERNAL_PLACES: ExternalPlace[] = [
-  ...readGazetteerFile<'place' | 'municipality' | 'province' | 'lat' | 'lon'>(
-    'external_places.csv',
-  ).map(({ place, municipality, province, lat, lon }) => ({
-    name: place,
-    municipality,
-    province,
-    coordinates: { lat: Number(lat), lon: Number(lon) },
-  })),
-  ...GERMAN_PLACES.map(name => ({
-    name,
-    municipality: null,
-    province: GERMANY,
-    coordinates: null,
-  })),
-];
-
-const localPlacesByKey = groupByKey(PLACES, place =>
-  createNameKey(place.baseName),
-);
-for (const [name, aliases] of Object.entries(PLACE_ALIASES)) {
-  for (const alias of aliases) {
-    localPlacesByKey.set(
-      createNameKey(alias),
-      PLACES.filter(place => place.name === name),
-    );
-  }
-}
-const externalPlacesByKey = groupByKey(EXTERNAL_PLACES, place =>
-  createNameKey(place.name),
-);
-const placeKeys = [
-  ...new Set([...localPlacesByKey.keys(), ...externalPlacesByKey.keys()]),
-];
-
-function getNamesakes(key: string): Namesakes {
-  return {
-    localPlaces: localPlacesByKey.get(key) ?? [],
-    externalPlaces: externalPlacesByKey.get(key) ?? [],
-  };
-}
-
 const placeIndex = createPhraseIndex(
-  placeKeys.map(key => [key, getNamesakes(key)] as const),
+  PLACE_KEYS.map(key => [key, getNamesakes(key)] as const),
 );
 
-const municipalityNames = new Set(
-  [...PLACES, ...EXTERNAL_PLACES].flatMap(place => place.municipality ?? []),
-);
 const suffixIndex = createPhraseIndex([
-  ...municipalityNames.entries(),
+  ...MUNICIPALITY_NAMES.entries(),
   ...PLACE_SUFFIXES,
 ]);
 
@@ -167,14 +105,14 @@ export function listCorruptedMentions(layout: MessageLayout): PlaceMention[] {
     if (startIndex < bodyIndex || key.length < MIN_CORRUPTED_KEY_LENGTH) {
       return [];
     }
-    return [...localPlacesByKey.keys()]
-      .filter(placeKey => isCorruptedName(key, placeKey))
-      .map(placeKey =>
-        applySuffix(layout, {
-          value: getNamesakes(placeKey),
-          startIndex,
-          endIndex,
-        }),
-      );
+    return LOCAL_PLACE_KEYS.filter(placeKey =>
+      isCorruptedName(key, placeKey),
+    ).map(placeKey =>
+      applySuffix(layout, {
+        value: getNamesakes(placeKey),
+        startIndex,
+        endIndex,
+      }),
+    );
   });
 }

@@ -51,6 +51,12 @@ describe('road position', () => {
     });
   });
 
+  it('keeps the position of a message that is cut off before its place', () => {
+    expect(
+      parseText('P 1 BNN-01 Ongeval A7 Re 240,1', ['0401321']),
+    ).toMatchObject({ street: 'A7 rechts, km 240,1', place: null });
+  });
+
   it('does not read a hospital ward as a road', () => {
     expect(
       parseText('B1 UMCG A2 kamer 1.12 Hanzeplein Groningen')!.street,

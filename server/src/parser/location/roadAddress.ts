@@ -1,15 +1,10 @@
 import type { Place } from '@torenwacht/common/places';
 import type { MessageLayout } from '../messageLayout';
 import { getKey, type Token } from '../tokens';
+import { createPin, formatSiteName, type Address, type Pin } from './address';
 import { getDistanceMeters } from './geometry';
 import { isKnownRoad, locateRoadPosition } from './roadMarkers';
-import {
-  createPin,
-  formatSiteName,
-  parseStreetAddress,
-  type Address,
-  type Pin,
-} from './streetAddress';
+import { parseStreetAddress } from './streetAddress';
 import { matchStreet } from './streetMatch';
 
 const ROAD_PATTERN = /^[an]\d{1,3}$/;
@@ -25,16 +20,14 @@ const MAX_MARKER_DISTANCE_METERS = 6000;
 
 /** A ward such as "A2" has no markers, carriageway or kilometre. */
 function findRoadIndex(tokens: Token[]): number {
-  return tokens.findIndex(({ key }, index) => {
-    const nextKey = getKey(tokens, index + 1);
-    return (
+  return tokens.findIndex(
+    ({ key }, index) =>
       ROAD_PATTERN.test(key) &&
       (isKnownRoad(key) ||
         PROVINCIAL_ROAD_PATTERN.test(key) ||
-        CARRIAGEWAYS.has(nextKey) ||
-        KILOMETER_PATTERN.test(nextKey))
-    );
-  });
+        CARRIAGEWAYS.has(getKey(tokens, index + 1)) ||
+        KILOMETER_PATTERN.test(getKey(tokens, index + 1))),
+  );
 }
 
 function findMarkerPin(
@@ -63,9 +56,6 @@ export function parseRoadAddress(
   tokens: Token[],
   place: Place | null,
 ): Address | null {
-  const kilometerIndex = tokens.findIndex(({ key }) =>
-    KILOMETER_PATTERN.test(key),
-  );
   const roadIndex = findRoadIndex(tokens);
   // A registered street can end in a road number: "Rijksweg A7".
   if (
@@ -80,6 +70,9 @@ export function parseRoadAddress(
   const siteName = layout.isFreeText
     ? null
     : formatSiteName(layout.text, tokens.slice(0, roadIndex));
+  const kilometerIndex = tokens.findIndex(({ key }) =>
+    KILOMETER_PATTERN.test(key),
+  );
   const nameTokens = tokens.slice(
     roadIndex + (carriageway ? 2 : 1),
     kilometerIndex > roadIndex ? kilometerIndex : undefined,

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@torenwacht/common/places';
-import { groupByKey, readGazetteerFile } from './gazetteerFile';
+import { readGazetteerFile } from './gazetteerFile';
+import { groupByKey } from './groupByKey';
 import { getDistanceMeters, interpolateCoordinates } from './geometry';
 
 /** Markers are 0.5 km apart; across a longer gap the road may bend away. */

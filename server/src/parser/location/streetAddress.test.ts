@@ -107,6 +107,7 @@ describe('site', () => {
     ['Kartonfabriek Grootegast B.V.', 'Legolaan', 'Grootegast'],
     ["Mario's", 'Hereweg', 'Groningen'],
     ['Buurthuis Zuilen', 'Hereweg', 'Groningen'],
+    ['Zorgcentrum De Linde', 'Berk', 'Leek'],
     ['Camping', 'Onbekendpad', 'Sellingen'],
   ])('separates %s from the street %s', (siteName, street, place) => {
     expect(parseFireAt(`${siteName} ${street} ${place}`)).toMatchObject({

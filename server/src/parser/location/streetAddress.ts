@@ -1,10 +1,9 @@
-import type { LocationPrecision } from '@torenwacht/common/incident';
-import type { Coordinates, Place } from '@torenwacht/common/places';
-import { restoreNameCase } from '../letterCase';
+import type { Place } from '@torenwacht/common/places';
 import type { MessageLayout } from '../messageLayout';
-import { getKey, isNumberPart, sliceText, type Token } from '../tokens';
+import { getKey, isNumberPart, type Token } from '../tokens';
 import { PLACE_PREPOSITIONS, SITE_WORD } from '../vocabulary/addressWords';
 import { RIDE_WORDS } from '../vocabulary/keywords';
+import { createPin, formatSiteName, type Address } from './address';
 import { getDistanceMeters } from './geometry';
 import { matchInexactStreet, matchStreet } from './streetMatch';
 import type { Street } from './streetRegister';
@@ -18,39 +17,11 @@ import {
 /** Allows for the stretch of a street beyond its last address. */
 const JUNCTION_MARGIN_METERS = 400;
 
-export interface Pin extends Coordinates {
-  precision: LocationPrecision;
-}
-
-export interface Address {
-  street: string | null;
-  siteName: string | null;
-  /** Null unless the gazetteer has the street or the road position. */
-  pin: Pin | null;
-}
-
-export const NO_ADDRESS: Address = { street: null, siteName: null, pin: null };
-
 /** A street name at the end of some tokens. */
 interface StreetMention {
   name: string;
   registeredStreet: Street | null;
   precedingTokens: Token[];
-}
-
-export function createPin(
-  { lat, lon }: Coordinates,
-  precision: LocationPrecision,
-): Pin {
-  return { lat, lon, precision };
-}
-
-export function formatSiteName(
-  text: string,
-  siteTokens: Token[],
-): string | null {
-  const siteName = sliceText(text, siteTokens);
-  return /\p{L}{2}/u.test(siteName) ? restoreNameCase(siteName, text) : null;
 }
 
 /** Removes a house number, a postcode and the like from the end of `tokens`. */
@@ -137,7 +108,11 @@ function findCrossedStreet(
   const tokens = lastStreet.precedingTokens;
   const mention = findRegisteredMention(tokens, place, matchStreet);
   if (mention?.registeredStreet && lastStreet.registeredStreet) {
-    return canIntersect(mention.registeredStreet, lastStreet.registeredStreet)
+    // A site can be named after a nearby street: "Zorgcentrum De Linde".
+    const endsSiteName =
+      mention.precedingTokens.length > 0 && !hasStreetEnding(tokens);
+    return !endsSiteName &&
+      canIntersect(mention.registeredStreet, lastStreet.registeredStreet)
       ? mention
       : null;
   }

@@ -131,10 +131,12 @@ export function matchStreet(tokens: Token[], place: Place): StreetMatch | null {
   ) {
     return exactMatch;
   }
-  return matchLongestSuffix(tokens, place, [
-    findExactStreet,
+  const abbreviatedMatch = matchLongestSuffix(tokens, place, [
     findAbbreviatedStreet,
   ]);
+  const isAbbreviatedLonger =
+    abbreviatedMatch && abbreviatedMatch.startIndex < remainingTokens.length;
+  return isAbbreviatedLonger ? abbreviatedMatch : exactMatch;
 }
 
 /** Like matchStreet, for a name that is incomplete or has a bit error. */

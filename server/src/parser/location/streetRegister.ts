@@ -5,7 +5,8 @@ import {
   PARTICLES,
   TITLES,
 } from '../vocabulary/addressWords';
-import { groupByKey, readGazetteerFile } from './gazetteerFile';
+import { readGazetteerFile } from './gazetteerFile';
+import { groupByKey } from './groupByKey';
 
 /** The most tokens in a street name: "Burg. mr. J.G. van der Hoopstraat". */
 export const MAX_STREET_TOKEN_COUNT = 8;
