@@ -1,3 +1,4 @@
+import { connectTestDatabase } from '../../server/test/testDatabase';
 import { prepareReplayDatabase, prepareSampleDatabase } from './devDatabase';
 import { createForeignDatabase, runQuery } from './foreignDatabase';
 
@@ -47,6 +48,18 @@ describe('prepareReplayDatabase', () => {
     await expect(
       runQuery(database.url, 'SELECT FROM previous_replay'),
     ).rejects.toThrow('does not exist');
+  });
+
+  it('asks to stop a replay that is still running', async () => {
+    const { url } = await createForeignDatabase();
+    const { pool } = connectTestDatabase(
+      (await prepareReplayDatabase(url)).url,
+    );
+    await pool.query('SELECT 1');
+
+    await expect(prepareReplayDatabase(url)).rejects.toThrow(
+      'Stop the process that uses it',
+    );
   });
 
   it('refuses to drop a database that something else created', async () => {

@@ -77,6 +77,17 @@ async function createOwnedDatabase(
   );
 }
 
+async function dropDatabase(client: Client, name: string): Promise<void> {
+  try {
+    await client.query(`DROP DATABASE ${escapeIdentifier(name)}`);
+  } catch (error) {
+    throw new Error(
+      `Cannot drop the previous replay: ${getErrorMessage(error)}. Stop the process that uses it.`,
+      { cause: error },
+    );
+  }
+}
+
 async function ensureOwnedDatabase(
   client: Client,
   databaseUrl: string,
@@ -120,7 +131,7 @@ export async function prepareReplayDatabase(
   try {
     const name = `${getDatabaseName(databaseUrl)}_replay`;
     if ((await findDatabase(client, name))?.isOwned) {
-      await client.query(`DROP DATABASE ${escapeIdentifier(name)}`);
+      await dropDatabase(client, name);
     }
     return await ensureOwnedDatabase(client, databaseUrl, name);
   } finally {
