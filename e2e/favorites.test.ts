@@ -21,10 +21,10 @@ it('adds the place of an incident with the star in Detail', async () => {
 });
 
 it('keeps a favourite across a relaunch', async () => {
-  const { app, page } = await launchApp();
+  const { app } = await launchApp();
   await app.addFavorite('Winsum');
 
-  await page.reload();
+  await app.relaunchApp();
 
   await app.openTab('Favorieten');
   await expect(app.getButton(/^Winsum/)).toBeVisible();

@@ -16,9 +16,9 @@ it('leads a new install through four onboarding pages to Live', async () => {
 });
 
 it('goes straight to Live on a relaunch', async () => {
-  const { app, page } = await launchApp();
+  const { app } = await launchApp();
 
-  await page.reload();
+  await app.relaunchApp();
 
   await expect(app.getSelectedTab('Live')).toBeVisible();
 });

@@ -32,7 +32,7 @@ it('shows the cached list on a relaunch without the server', async () => {
   await app.getButton(/Winsum/).waitFor();
   await page.route('**/api/**', route => route.abort());
 
-  await page.reload();
+  await app.relaunchApp();
 
   await expect(app.getText('Geen verbinding.')).toBeVisible();
   await expect(app.getButton(/Winsum/)).toBeVisible();

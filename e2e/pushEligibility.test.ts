@@ -46,7 +46,10 @@ it('pushes only the favourite place, with the selected tone', async () => {
 it('pushes no police incident when police is switched off', async () => {
   const { app, collectPushes } = await launchSubscribedApp();
   await app.openTab('Instellingen');
-  await Promise.all([app.waitForSubscription(), app.toggleSwitch('Politie')]);
+  await Promise.all([
+    app.waitForSubscription(({ services }) => !services.includes('police')),
+    app.toggleSwitch('Politie'),
+  ]);
 
   const pushes = await collectPushes([APPINGEDAM_ACCIDENT, DELFZIJL_FIRE]);
 

@@ -31,7 +31,7 @@ export const LIVE_SCENES: Scenes = {
     prepareLaunch: app => stallRequests(app, API_PATTERN),
     async reachState(app) {
       // A relaunch restarts the request's timeout.
-      await app.page.reload();
+      await app.relaunchApp();
       await app.page.getByLabel('Meldingen laden').waitFor();
     },
   },

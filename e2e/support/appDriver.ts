@@ -102,6 +102,12 @@ export class AppDriver {
     await this.page.dispatchEvent('html', 'visibilitychange');
   }
 
+  async relaunchApp(): Promise<void> {
+    // A read waits for pending IndexedDB writes, which a reload would abort.
+    await this.page.context().storageState({ indexedDB: true });
+    await this.page.reload();
+  }
+
   async setOffline(isOffline: boolean): Promise<void> {
     await this.page.context().setOffline(isOffline);
   }
