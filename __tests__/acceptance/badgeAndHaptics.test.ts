@@ -30,7 +30,7 @@ describe('a priority 1 incident on the Settings tab', () => {
   });
 
   it('puts the badge on the Live tab', () => {
-    expect(screen.getByRole('tab', { name: /Live/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /Live/ })).toHaveTextContent(
       /Nieuw/,
     );
   });

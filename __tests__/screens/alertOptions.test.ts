@@ -25,7 +25,7 @@ describe('the subscription', () => {
     ['Automatische alarmen', { excludedIncidentTypes: ['automaticAlarm'] }],
     ['Liftopsluitingen', { excludedIncidentTypes: ['lift'] }],
     ['Dieren', { excludedIncidentTypes: ['animal'] }],
-    ['Brugwaarschuwingen', { excludedIncidentTypes: ['bridgeWarning'] }],
+    ['Ambulance passeert brug', { excludedIncidentTypes: ['bridgeWarning'] }],
     ['Eén alarm per incident', { followUpSoundEnabled: false }],
     ['Grote incidenten altijd', { majorIncidentOverrideEnabled: true }],
   ])('follows "%s"', async (label, expectedFields) => {

@@ -82,6 +82,14 @@ describe('states', () => {
     expect(listHeadlines()).toEqual(['Melding 1']);
   });
 
+  it('says only once that there is no connection while the cache is empty', async () => {
+    fakes.server.isReachable = false;
+
+    await launchApp();
+
+    expect(screen.getAllByText(/Geen verbinding/)).toHaveLength(1);
+  });
+
   it('says that reception is down until it recovers', async () => {
     fakes.server.health.reception = 'down';
     await launchApp();

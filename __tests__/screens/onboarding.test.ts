@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getSyncedSubscription, launchApp } from '../support/appLifecycle';
 import { fakes } from '../support/fakes';
-import { expectActiveTab } from '../support/screenQueries';
+import { expectActiveTab, getText } from '../support/screenQueries';
 import { deviceStorage } from '../support/storage';
 import {
   advanceOnboarding,
@@ -109,4 +109,17 @@ describe('the favourites page', () => {
 
     expect(await getSyncedSubscription()).toMatchObject({ places: ['Bedum'] });
   });
+});
+
+it('marks a picked station on the map instead of the examples', async () => {
+  await advanceOnboarding('Later');
+  await pressText('Kies je plaats');
+  await pressText('Kazerne');
+
+  await toggleCheckbox('Bedum');
+
+  const labels = screen.getAllByText(/^(Bedum|Veendam)$/, {
+    includeHiddenElements: true,
+  });
+  expect(labels.map(getText)).toEqual(['Bedum']);
 });

@@ -62,7 +62,7 @@ export function expectNoText(text: string | RegExp) {
 }
 
 export function expectActiveTab(name: string) {
-  expect(screen.getByRole('tab', { name })).toBeSelected();
+  expect(screen.getByRole('button', { name })).toBeSelected();
 }
 
 export function isFullScreenAdVisible() {

@@ -26,4 +26,7 @@ jest.mock('../../src/hooks/useLoopProgress', () => ({
   useLoopProgress: () => require('react-native-reanimated').useSharedValue(0),
 }));
 
+// Hermes has no Intl.PluralRules.
+Reflect.deleteProperty(Intl, 'PluralRules');
+
 setUpTests();

@@ -31,7 +31,7 @@ export async function seedFavorites(
   });
 }
 
-export async function readStorage() {
+async function readStorage() {
   return deviceStorage.getMany(await deviceStorage.getAllKeys());
 }
 

@@ -7,7 +7,7 @@ import { advanceTime, launchApp, runAction } from './appLifecycle';
 
 type TextMatch = string | RegExp;
 
-export async function pressElement(element: ReactTestInstance) {
+async function pressElement(element: ReactTestInstance) {
   await runAction(() => fireEvent.press(element));
 }
 
@@ -21,7 +21,7 @@ export async function pressLabel(label: TextMatch) {
 }
 
 export async function openTab(name: string) {
-  await pressElement(screen.getByRole('tab', { name }));
+  await pressElement(screen.getByRole('button', { name }));
 }
 
 /** Presses a service chip or a row of the add sheet. */

@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_LARGE_FONT_SCALE = 1.4;
+const MIN_SCALED_WIDTH = 280;
 
-/** Whether the text is so large that long words need the full row width. */
+/** Whether the text is so large that long words need the screen's full width. */
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SCALED_WIDTH;
 }

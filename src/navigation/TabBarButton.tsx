@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AppText from '../components/base/AppText';
 import Icon from '../components/base/Icon';
 import Touchable from '../components/base/Touchable';
@@ -38,7 +38,8 @@ export default function TabBarButton({
   const label = t(`tabs.${name}`);
   return (
     <Touchable
-      role="tab"
+      // On iOS the tab role has no trait, so VoiceOver would read plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isActive}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}

@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../components/base/Button';
 import EmptyState from '../components/base/EmptyState';
+import IconButton from '../components/base/IconButton';
 import Screen from '../components/base/Screen';
 import ScrollContent from '../components/base/ScrollContent';
 import TitleBar from '../components/base/TitleBar';
 import AddFavoriteSheet from '../components/favorites/AddFavoriteSheet';
 import FavoriteList from '../components/favorites/FavoriteList';
 import FavoritesOnlyPanel from '../components/favorites/FavoritesOnlyPanel';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useHasFavorites } from '../stores/favoriteStore';
 import { useSettingsStore } from '../stores/settingsStore';
 
@@ -17,18 +19,21 @@ export default function FavoritesScreen(): ReactNode {
   const favoritesOnly = useSettingsStore(state => state.favoritesOnly);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
+  const addButton = useHasLargeText() ? (
+    <IconButton icon="plus" label={t('favorites.add')} onPress={openSheet} />
+  ) : (
+    <Button
+      size="small"
+      icon="plus"
+      label={t('favorites.add')}
+      onPress={openSheet}
+    />
+  );
   return (
     <Screen
       header={
         <TitleBar title={t('tabs.Favorites')}>
-          {hasFavorites && (
-            <Button
-              size="small"
-              icon="plus"
-              label={t('favorites.add')}
-              onPress={openSheet}
-            />
-          )}
+          {hasFavorites && addButton}
         </TitleBar>
       }
     >

@@ -4,7 +4,7 @@ import IncidentListSkeleton from '../components/incident/IncidentListSkeleton';
 import ConnectionBanner from '../components/live/ConnectionBanner';
 import LiveHeader from '../components/live/LiveHeader';
 import LiveList from '../components/live/LiveList';
-import { useConnectionStore } from '../stores/connectionStore';
+import { useConnectionStore, useIsOffline } from '../stores/connectionStore';
 import { useIncidentStore } from '../stores/incidentStore';
 
 export default function LiveScreen(): ReactNode {
@@ -14,9 +14,10 @@ export default function LiveScreen(): ReactNode {
   const isCacheEmpty = useIncidentStore(
     state => state.cache.incidents.length === 0,
   );
+  const hasOfflineEmptyState = useIsOffline() && isCacheEmpty;
   return (
     <Screen header={<LiveHeader />}>
-      <ConnectionBanner />
+      {!hasOfflineEmptyState && <ConnectionBanner />}
       {isFirstPollPending && isCacheEmpty ? (
         <IncidentListSkeleton />
       ) : (

@@ -8,9 +8,10 @@ export const layout = {
   radiusLarge: 8,
   buttonHeight: 56,
   fieldHeight: 48,
+  mapHeight: 182,
   touchTarget: 44,
   pressedOpacity: 0.7,
-  /** The font scale limit in bars and chips, whose width cannot grow. */
+  /** The font scale limit in bars, chips and toasts, which do not scroll. */
   compactFontScale: 1.3,
   /** The font scale limit of large type, so that long Dutch words still fit. */
   headlineFontScale: 1.5,

@@ -58,6 +58,6 @@ it('counts the vehicles after the third', () => {
   ];
 
   expect(buildLatestEntry({ vehicleNumbers }).description).toBe(
-    '09-0001, 09-0002, 09-0003 en 2 meer',
+    '09-0001, 09-0002, 09-0003 en nog 2',
   );
 });

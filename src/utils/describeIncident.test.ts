@@ -1,5 +1,9 @@
 import { buildIncident } from '../../dev/fixtures/buildIncident';
-import { formatAddress, formatShareText } from './describeIncident';
+import {
+  formatAddress,
+  formatShareText,
+  preventRoadMarkerWrap,
+} from './describeIncident';
 
 it.each([
   [{ siteName: 'De Hoeve' }, 'Tammingasingel, Winsum'],
@@ -8,6 +12,12 @@ it.each([
   [{ street: null, place: null }, ''],
 ])('formats the address of %j as "%s"', (fields, expectedAddress) => {
   expect(formatAddress(buildIncident(fields))).toBe(expectedAddress);
+});
+
+it('joins a road marker with a no-break space', () => {
+  expect(preventRoadMarkerWrap('A7 rechts, km 239,8')).toBe(
+    'A7 rechts, km\u00A0239,8',
+  );
 });
 
 it('marks an exercise in the shared text', () => {

@@ -17,6 +17,11 @@ export function formatAddress({ street, siteName, place }: Incident): string {
   return joinParts([street ?? siteName, place], ', ');
 }
 
+/** Keeps "km 239,8" on one line. */
+export function preventRoadMarkerWrap(text: string): string {
+  return text.replace(', km ', ', km\u00A0');
+}
+
 export function hasHelicopter(
   incident: Incident,
   unitIndex: UnitIndex,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AD_ICON_NAMES } from '../../data/icons';
 import { setOpenedAd } from '../../stores/adStore';
+import { layout } from '../../theme/layout';
 import AppText from '../base/AppText';
 import StripedCard from '../base/StripedCard';
 import Touchable from '../base/Touchable';
@@ -19,7 +20,12 @@ export default function NativeAdCard({ ad }: NativeAdCardProps): ReactNode {
         <AppText variant="capitals" color="textSecondary">
           {t('ads.label')}
         </AppText>
-        <AppText variant="cardTitle">{ad.title}</AppText>
+        <AppText
+          variant="cardTitle"
+          maxFontSizeMultiplier={layout.headlineFontScale}
+        >
+          {ad.title}
+        </AppText>
         <AppText variant="body" color="textBody">
           {ad.body}
         </AppText>

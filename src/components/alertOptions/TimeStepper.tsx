@@ -24,13 +24,17 @@ export default function TimeStepper({
     <Row
       title={label}
       trailing={
-        <View style={styles.stepper}>
+        <View aria-live="polite" style={styles.stepper}>
           <IconButton
             icon="minus"
             label={t('alertOptions.earlier', { label })}
             onPress={() => onStep(-1)}
           />
-          <AppText aria-live="polite" variant="header" style={styles.time}>
+          <AppText
+            variant="header"
+            maxFontSizeMultiplier={layout.headlineFontScale}
+            style={styles.time}
+          >
             {clockTime}
           </AppText>
           <IconButton

@@ -17,7 +17,11 @@ export default function Banner({ icon, message }: BannerProps): ReactNode {
   return (
     <View aria-live="polite" style={styles.banner}>
       <Icon name={icon} color={styles.message.color} size={18} />
-      <AppText variant="label" style={styles.message}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={layout.compactFontScale}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

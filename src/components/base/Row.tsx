@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { layout } from '../../theme/layout';
 import AppText from './AppText';
 
@@ -17,18 +18,27 @@ export default function Row({
   leading,
   trailing,
 }: RowProps): ReactNode {
+  // Large text gives the title the full width, with `trailing` below it.
+  const isStacked = useHasLargeText() && Boolean(description);
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
         <AppText variant="rowTitle">{title}</AppText>
         {description ? (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
+          <View style={styles.secondLine}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              style={styles.description}
+            >
+              {description}
+            </AppText>
+            {isStacked && trailing}
+          </View>
         ) : null}
       </View>
-      {trailing}
+      {!isStacked && trailing}
     </View>
   );
 }
@@ -43,4 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   texts: { flex: 1, gap: 1 },
+  secondLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  description: { flex: 1 },
 });

@@ -71,8 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: layout.fieldHeight,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: fonts.medium,
     fontSize: 16,
     color: colors.textPrimary,

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLoopProgress } from '../../hooks/useLoopProgress';
-import { layout } from '../../theme/layout';
 
 interface SkeletonProps {
   label: string;
@@ -31,10 +30,5 @@ export default function Skeleton({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    overflow: 'hidden',
-    gap: layout.cardGap,
-    padding: layout.screenPadding,
-  },
+  container: { flex: 1, overflow: 'hidden' },
 });

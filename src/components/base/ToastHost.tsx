@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore } from '../../stores/toastStore';
@@ -52,26 +52,32 @@ export default function ToastHost(): ReactNode {
           color={inverseTheme.tints[ICONS[type].tint].text}
           size={20}
         />
-        <AppText variant="bodyStrong" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
+        <View style={styles.content}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={layout.compactFontScale}
+            style={styles.message}
           >
-            <AppText
-              variant="label"
-              color="accentText"
-              maxFontSizeMultiplier={layout.compactFontScale}
+            {message}
+          </AppText>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
             >
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
+              <AppText
+                variant="label"
+                color="accentText"
+                maxFontSizeMultiplier={layout.compactFontScale}
+              >
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
       </ThemeOverrideContext>
     </Animated.View>
   );
@@ -90,6 +96,7 @@ const useStyles = createThemedStyles(({ tints }) => ({
     backgroundColor: tints.inverse.background,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: layout.cardPadding },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: layout.cardPadding },
   action: { justifyContent: 'center' },
 }));

@@ -9,7 +9,10 @@ import { useTodayNumber } from '../../stores/clockStore';
 import { useUnitIndex } from '../../stores/unitStore';
 import { SERVICE_COLORS, lightTheme } from '../../theme/colors';
 import { layout } from '../../theme/layout';
-import { formatAddress } from '../../utils/describeIncident';
+import {
+  formatAddress,
+  preventRoadMarkerWrap,
+} from '../../utils/describeIncident';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { listIncidentBadges } from '../../utils/listIncidentBadges';
 import AppText from '../base/AppText';
@@ -33,7 +36,7 @@ export default function DetailHero({ incident }: DetailHeroProps): ReactNode {
     useTodayNumber(),
   );
   const badges = listIncidentBadges(incident, useUnitIndex());
-  const address = formatAddress(incident);
+  const address = preventRoadMarkerWrap(formatAddress(incident));
   const isNarrow = useIsNarrowLayout();
   return (
     <GradientView colors={textGradient}>

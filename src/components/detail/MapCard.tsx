@@ -77,7 +77,7 @@ export default function MapCard({ incident }: MapCardProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  map: { minHeight: 182 },
+  map: { minHeight: layout.mapHeight },
   // At the top, because Mapbox's logo and attribution take the bottom corners.
   caption: {
     alignSelf: 'flex-start',

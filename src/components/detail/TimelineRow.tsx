@@ -1,6 +1,7 @@
 import { formatClockTime } from '@torenwacht/common/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layout } from '../../theme/layout';
 import type { TimelineEntry } from '../../utils/buildTimeline';
@@ -21,16 +22,21 @@ export default function TimelineRow({
   onPress,
 }: TimelineRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const timeLabel = (
+    <AppText variant="label" style={styles.time}>
+      {formatClockTime(Date.parse(entry.incident.dispatchedAt))}
+    </AppText>
+  );
   return (
     <Touchable aria-selected={isCurrent} onPress={onPress} style={styles.row}>
-      <AppText variant="label" style={styles.time}>
-        {formatClockTime(Date.parse(entry.incident.dispatchedAt))}
-      </AppText>
+      {!hasLargeText && timeLabel}
       <View style={styles.track}>
         <View style={[styles.dot, isCurrent && styles.currentDot]} />
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={styles.texts}>
+        {hasLargeText && timeLabel}
         <AppText variant="rowTitle">{entry.title}</AppText>
         <AppText variant="caption" color="textSecondary">
           {entry.description}

@@ -2,6 +2,7 @@ import type { DecodedUnit } from '@torenwacht/common/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getUnitIcon } from '../../data/icons';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SERVICE_COLORS } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { joinParts } from '../../utils/describeIncident';
@@ -17,12 +18,13 @@ export default function UnitRow({
   decodedUnit: { code, codeType, unit },
 }: UnitRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   if (!unit) {
     return (
       <Row
         title={code}
         description={t(`detail.unknownUnit.${codeType}`)}
-        leading={<IconTile icon="help" />}
+        leading={!isNarrow && <IconTile icon="help" />}
       />
     );
   }
@@ -31,10 +33,12 @@ export default function UnitRow({
       title={unit.unitName}
       description={joinParts([unit.station, unit.vehicleType], ' · ')}
       leading={
-        <IconTile
-          icon={getUnitIcon(unit)}
-          tint={SERVICE_COLORS[unit.service].tint}
-        />
+        !isNarrow && (
+          <IconTile
+            icon={getUnitIcon(unit)}
+            tint={SERVICE_COLORS[unit.service].tint}
+          />
+        )
       }
       trailing={
         unit.vehicleNumber !== null && (

@@ -49,15 +49,13 @@ export default function FavoriteList(): ReactNode {
         </View>
       )}
       ListFooterComponent={
-        favorites.stations.length > 0 ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            style={styles.footnote}
-          >
-            {t('favorites.stationNote')}
-          </AppText>
-        ) : null
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.footnote}
+        >
+          {t('favorites.stationNote')}
+        </AppText>
       }
       stickySectionHeadersEnabled={false}
       windowSize={5}

@@ -1,6 +1,7 @@
 import type { Incident } from '@torenwacht/common/incident';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { preventRoadMarkerWrap } from '../../utils/describeIncident';
 import AppText from '../base/AppText';
 import Highlight from '../base/Highlight';
 
@@ -24,7 +25,10 @@ export default function IncidentLocation({
       )}
       {place !== null && streetOrSite !== null && ' · '}
       {streetOrSite !== null && (
-        <Highlight text={streetOrSite} terms={highlightTerms} />
+        <Highlight
+          text={preventRoadMarkerWrap(streetOrSite)}
+          terms={highlightTerms}
+        />
       )}
       {place === null && streetOrSite === null && t('incident.unknownLocation')}
     </AppText>

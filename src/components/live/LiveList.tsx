@@ -23,6 +23,8 @@ import NewIncidentsPill from './NewIncidentsPill';
 
 /** Beyond this scroll offset, new incidents wait behind the pill. */
 const FREEZE_OFFSET = 40;
+/** Keeps the empty state's retry button above the toast of a failed poll. */
+const TOAST_CLEARANCE = 80;
 
 function renderItem({ item }: { item: LiveItem }): ReactElement {
   return (
@@ -105,5 +107,9 @@ export default function LiveList(): ReactNode {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingTop: layout.cardGap / 2, paddingBottom: layout.cardGap },
-  emptyContent: { flexGrow: 1, padding: layout.screenPadding },
+  emptyContent: {
+    flexGrow: 1,
+    padding: layout.screenPadding,
+    paddingBottom: TOAST_CLEARANCE,
+  },
 });

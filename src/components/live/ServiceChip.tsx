@@ -41,6 +41,7 @@ export default function ServiceChip({ service }: ServiceChipProps): ReactNode {
       onPress={toggleService}
       style={[
         styles.chip,
+        !isNarrow && styles.equalWidth,
         isOn && { backgroundColor: background, borderColor: background },
       ]}
     >
@@ -50,7 +51,6 @@ export default function ServiceChip({ service }: ServiceChipProps): ReactNode {
       <AppText
         variant="label"
         numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={layout.compactFontScale}
         style={[styles.label, { color }, !isOn && styles.labelOff]}
       >
@@ -72,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: layout.radius,
   },
+  equalWidth: { flexBasis: 0 },
   label: { flexShrink: 1 },
   labelOff: { textDecorationLine: 'line-through' },
 }));

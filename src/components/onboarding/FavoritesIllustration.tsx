@@ -15,15 +15,14 @@ import ProvinceMap from '../map/ProvinceMap';
 
 const EXAMPLE_PLACE_NAMES = ['Winsum', 'Veendam'];
 
-/** Marks the user's first favourite place, or examples until there is one. */
+/** Marks the user's first favourite, or examples until there is one. */
 export default function FavoritesIllustration(): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const favoriteNames = useFavoriteStore(state => state.places).map(
-    ({ name }) => name,
+  const favorite = useFavoriteStore(
+    state => state.places[0] ?? state.stations[0],
   );
-  const names =
-    favoriteNames.length > 0 ? favoriteNames.slice(0, 1) : EXAMPLE_PLACE_NAMES;
+  const names = favorite ? [favorite.name] : EXAMPLE_PLACE_NAMES;
   const progress = useLoopProgress(1400, 'alternate');
   const floatStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -30 - 6 * progress.get() }],

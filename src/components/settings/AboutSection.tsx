@@ -28,6 +28,7 @@ export default function AboutSection(): ReactNode {
           isExternal
           icon="cellphone-cog"
           title={t('settings.systemSettings')}
+          description={t('settings.systemSettingsNote')}
           onPress={() =>
             notificationSettings.openAppSettings().catch(reportSettingsFailure)
           }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSettingsStore, type Settings } from '../../stores/settingsStore';
 import { joinParts } from '../../utils/describeIncident';
 import LinkRow from '../base/LinkRow';
@@ -19,6 +20,7 @@ function countActiveFilters(settings: Settings): number {
 export default function AlertOptionsLink(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const quietHours = useSettingsStore(state => state.quietHours);
   const filterCount = useSettingsStore(countActiveFilters);
   const summary = joinParts(
@@ -31,7 +33,7 @@ export default function AlertOptionsLink(): ReactNode {
   );
   return (
     <LinkRow
-      icon="weather-night"
+      icon={isNarrow ? undefined : 'weather-night'}
       title={t('alertOptions.title')}
       description={summary || t('alertOptions.summaryOff')}
       onPress={() => navigation.navigate('AlertOptions')}

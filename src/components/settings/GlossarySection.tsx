@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { layout } from '../../theme/layout';
 import { listAbbreviations } from '../../utils/explainAbbreviations';
 import AppText from '../base/AppText';
@@ -9,11 +10,16 @@ import Section from '../base/Section';
 
 export default function GlossarySection(): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Section title={t('glossary.title')}>
       <Panel>
         {listAbbreviations().map(({ term, meaning }) => (
-          <View key={term} accessible style={styles.row}>
+          <View
+            key={term}
+            accessible
+            style={[styles.entry, !hasLargeText && styles.row]}
+          >
             <AppText variant="rowTitle" style={styles.term}>
               {term}
             </AppText>
@@ -28,12 +34,8 @@ export default function GlossarySection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: 12,
-    paddingHorizontal: layout.cardPadding,
-    paddingVertical: 10,
-  },
+  entry: { paddingHorizontal: layout.cardPadding, paddingVertical: 10 },
+  row: { flexDirection: 'row', gap: 12 },
   term: { minWidth: 52 },
-  meaning: { flex: 1 },
+  meaning: { flexShrink: 1 },
 });

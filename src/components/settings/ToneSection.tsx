@@ -1,6 +1,7 @@
 import { TONES } from '@torenwacht/common/tones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTonePreview } from '../../hooks/useTonePreview';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { useTheme } from '../../theme/useTheme';
@@ -14,6 +15,7 @@ import AudibilityNotice from './AudibilityNotice';
 export default function ToneSection(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const selectedTone = useSettingsStore(state => state.tone);
   const { playingTone, togglePreview } = useTonePreview();
   return (
@@ -22,6 +24,8 @@ export default function ToneSection(): ReactNode {
         {TONES.map(tone => {
           const isSelected = tone === selectedTone;
           const color = isSelected ? colors.accentText : colors.textSecondary;
+          const previewIcon =
+            tone === playingTone ? 'volume-high' : 'play-circle-outline';
           return (
             <Touchable
               key={tone}
@@ -42,14 +46,7 @@ export default function ToneSection(): ReactNode {
                   />
                 }
                 trailing={
-                  <Icon
-                    name={
-                      tone === playingTone
-                        ? 'volume-high'
-                        : 'play-circle-outline'
-                    }
-                    color={color}
-                  />
+                  !hasLargeText && <Icon name={previewIcon} color={color} />
                 }
               />
             </Touchable>

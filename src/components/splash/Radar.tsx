@@ -16,7 +16,7 @@ interface RadarProps {
 
 const RADIUS = 99;
 const RING_RADII = [RADIUS / 3, (2 * RADIUS) / 3, RADIUS];
-const BLIPS = [
+const MARKERS = [
   { placeName: 'Winsum', color: SERVICE_COLORS.ambulance.gradient[0] },
   { placeName: 'Appingedam', color: SERVICE_COLORS.fire.gradient[0] },
   { placeName: 'Winschoten', color: SERVICE_COLORS.police.gradient[0] },
@@ -44,7 +44,7 @@ export default function Radar({ size }: RadarProps): ReactNode {
   return (
     <View style={[styles.radar, { width: size, height: size }]}>
       <ProvinceMap size={size * 0.62} fill="surfaceMuted">
-        {BLIPS.flatMap(({ placeName, color }) =>
+        {MARKERS.flatMap(({ placeName, color }) =>
           findPlaces(placeName).map(place => (
             <MapAnchor key={place.name} coordinates={place}>
               <PulseDot size={15} color={color} outlineColor={colors.white} />

@@ -85,13 +85,13 @@ export default {
     notifications: {
       topic: 'Pushmeldingen',
       title: 'Hoor het zodra\nde pieper gaat.',
-      body: 'Kies je diensten en je alarmtoon. Het alarm kan ook klinken als Niet storen aanstaat.',
+      body: 'Het alarm kan ook klinken bij Niet storen. Je diensten, alarmtoon en stille uren kies je in Instellingen.',
       action: 'Meldingen toestaan',
     },
     favorites: {
       topic: 'Favorieten en kaart',
       title: 'Volg je eigen\ndorp of stad.',
-      body: 'Krijg alleen een alarm voor jouw plaatsen en zie op de kaart waar het is.',
+      body: 'Of volg een kazerne. Op de kaart zie je waar de melding is.',
       action: 'Kies je plaats',
     },
     disclaimer: {
@@ -112,7 +112,7 @@ export default {
     reportSent: 'Bedankt. Je ziet deze advertentie niet meer.',
     reportFailed: 'De advertentie is verborgen, maar melden is mislukt',
     reasons: {
-      inappropriate: 'Ongepast of aanstootgevend',
+      inappropriate: 'Ongepast of kwetsend',
       misleading: 'Misleidend',
       irrelevant: 'Niet interessant',
     },

@@ -60,7 +60,7 @@ export default {
       'Woningbrand',
       'Ongeval',
       'Gas',
-      'Te water',
+      'Water',
       'Dier',
       'Reanimatie',
       'GRIP',
@@ -102,7 +102,7 @@ export default {
     helicopter: 'Helikopter opgeroepen',
     addedUnits: 'Extra eenheden',
     repeatedAlarm: 'Opnieuw gealarmeerd',
-    moreVehicles: '{{names}} en {{count}} meer',
+    moreVehicles: '{{names}} en nog {{count}}',
     cancellationNote: 'Dit kan voor één eenheid gelden',
     addedService: {
       fire: 'Brandweer gealarmeerd',

@@ -8,7 +8,7 @@ export default {
           items: [
             {
               title: 'Niet elke rit komt op de pieper',
-              text: 'In het noorden krijgen ambulances en politie hun meeste ritten niet via P2000. Je ziet hier dus vooral de brandweer.',
+              text: 'In het noorden krijgen ambulances en politie de meeste ritten niet via P2000. Je ziet hier dus vooral de brandweer.',
             },
             {
               title: 'Ambulance',
@@ -71,7 +71,7 @@ export default {
             },
             {
               title: 'GRIP 4 en 5',
-              text: 'Het incident raakt meer gemeenten (4) of meer veiligheidsregio’s (5).',
+              text: 'Het incident raakt meerdere gemeenten (4) of veiligheidsregio’s (5).',
             },
           ],
         },
@@ -101,7 +101,7 @@ export default {
               text: 'De server bewaart dan een willekeurige installatiecode, het pushadres en het besturingssysteem van je toestel, en je alarmkeuzes: diensten, plaatsen, kazernes, alarmtoon en filters.',
             },
             {
-              title: 'Zo verwijder je ze',
+              title: 'Gegevens verwijderen',
               text: 'Zet pushmeldingen uit, dan wist de server deze gegevens. Na 180 dagen zonder gebruik gebeurt dat vanzelf.',
             },
             {
@@ -119,7 +119,7 @@ export default {
             },
             {
               title: 'Mapbox',
-              text: 'Mapbox levert de kaart. Het ziet je IP-adres en het getoonde gebied, en telt het gebruik met een eigen code. De telemetrie van Mapbox staat uit.',
+              text: 'Mapbox levert de kaart, ziet daarbij je IP-adres en het getoonde gebied, en telt het gebruik met een eigen code. De telemetrie van Mapbox staat uit.',
             },
             {
               title: 'Advertenties',

@@ -8,7 +8,7 @@ export default {
   },
   settings: {
     notifications: 'Pushmeldingen',
-    notificationsOn: 'Een alarm bij elke nieuwe melding',
+    notificationsOn: 'Een alarm, ook als de app dicht is',
     notificationsOff: 'Je krijgt nu geen alarm',
     tone: 'Alarmtoon',
     toneFailed: 'De alarmtoon kan niet worden afgespeeld',
@@ -19,7 +19,8 @@ export default {
     refreshMinutes_one: 'elke minuut',
     refreshMinutes_other: 'elke {{count}} min',
     about: 'Over',
-    systemSettings: 'Systeeminstellingen',
+    systemSettings: 'Geluid en weergave',
+    systemSettingsNote: 'Systeeminstellingen',
     systemSettingsFailed: 'De systeeminstellingen kunnen niet worden geopend',
     emergency: 'Bij nood bel je altijd 112',
     version: 'Torenwacht {{version}}',
@@ -79,7 +80,7 @@ export default {
     testAlarm: 'Stuur een proefalarm',
     testAlarmResults: {
       sent: 'Het proefalarm is onderweg',
-      rateLimited: 'Wacht even voor je nog een proefalarm stuurt',
+      rateLimited: 'Wacht even voordat je nog een proefalarm stuurt',
       failed: 'Het proefalarm kon niet worden verstuurd',
     },
   },
@@ -97,18 +98,17 @@ export default {
     },
     quietHours: 'Nachtrust',
     quietHoursSwitch: 'Stille uren',
-    quietHoursNote: 'Meldingen maken geen geluid',
+    quietHoursNote: 'Pushmeldingen zonder geluid',
     start: 'Van',
     end: 'Tot',
     earlier: '{{label}}: half uur eerder',
     later: '{{label}}: half uur later',
     threshold: 'Drempel',
     thresholds: { all: 'Alles', prio2: 'Prio 1 en 2', prio1: 'Prio 1' },
-    thresholdNote:
-      'Met een drempel krijg je ook geen berichten zonder prioriteit.',
+    thresholdNote: 'Met een drempel vallen ook meldingen zonder prioriteit af.',
     types: 'Soorten meldingen',
     typesNote:
-      'Wat uitstaat geeft geen pushmelding, maar staat wel in de lijst.',
+      'Wat uitstaat, geeft geen pushmelding, maar staat wel in de lijst.',
     excludableTypes: {
       automaticAlarm: {
         title: 'Automatische alarmen',
@@ -123,8 +123,8 @@ export default {
         description: 'In de sloot, op hoogte of bekneld',
       },
       bridgeWarning: {
-        title: 'Brugwaarschuwingen',
-        description: 'Een ambulance nadert een brug',
+        title: 'Ambulance passeert brug',
+        description: 'Seintje aan de brugwachter',
       },
     },
     events: 'Vervolg en opschaling',
