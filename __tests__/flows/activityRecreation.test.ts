@@ -6,7 +6,7 @@ import { tapPush } from '../support/pushes';
 import { expectNoText, isFullScreenAdVisible } from '../support/screenQueries';
 import { SMOKE_DETECTOR_AD, storeIncidents } from '../support/serverData';
 import { seedStorage } from '../support/storage';
-import { pressText, pullToRefresh } from '../support/userActions';
+import { openTab, pressText, pullToRefresh } from '../support/userActions';
 
 /** Android unmounts the app but keeps the process, and with it the stores. */
 function destroyActivity() {
@@ -26,6 +26,16 @@ it('does not poll without an activity', async () => {
   await advanceToNextPoll();
 
   expect(countRequests('GET /incidents')).toBe(1);
+});
+
+it('does not sync without an activity', async () => {
+  await openTab('Instellingen');
+  await pressText('Pieper');
+  destroyActivity();
+
+  await advanceToNextPoll();
+
+  expect(countRequests('PUT /subscription')).toBe(1);
 });
 
 it('opens Detail for the tap that starts the next activity', async () => {

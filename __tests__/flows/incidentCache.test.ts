@@ -7,7 +7,7 @@ import {
   relaunchApp,
   setAirplaneMode,
 } from '../support/appLifecycle';
-import { fakes } from '../support/fakes';
+import { fakes, listHaptics } from '../support/fakes';
 import { receivePush } from '../support/pushes';
 import { listHeadlines } from '../support/screenQueries';
 import {
@@ -64,6 +64,18 @@ describe('incremental polling', () => {
 
     expect(await listCachedHeadlines()).toEqual(buildHeadlines(302));
     expect(listHeadlines()[0]).toBe('Melding 302');
+  });
+
+  it('gives no haptic for a first load that follows an outage', async () => {
+    storeIncidents(2);
+    fakes.server.isReachable = false;
+    await launchApp();
+
+    fakes.server.isReachable = true;
+    await advanceToNextPoll();
+
+    expect(listHeadlines()).toEqual(buildHeadlines(2));
+    expect(listHaptics()).toEqual([]);
   });
 
   it('sorts a late incident by its dispatch time', async () => {
