@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createMockEnvironment } from '../../../dev/push/mockEnvironment';
 import { registerCleanup } from '../../test/cleanup';
 import { startTestProvider } from '../../test/push/testProviders';
@@ -55,3 +56,16 @@ it('refuses another key as the service account without quoting it', () => {
     ),
   );
 });
+
+it.each(['APNS_KEY_FILE', 'FCM_SERVICE_ACCOUNT_FILE'])(
+  "refuses the file's content as %s without quoting it",
+  name => {
+    const content = readFileSync(variables[name], 'utf8');
+
+    expect(() => createSenders({ ...variables, [name]: content })).toThrow(
+      new Error(
+        `Invalid configuration: ${name} must be a file's path, not its content`,
+      ),
+    );
+  },
+);

@@ -61,18 +61,17 @@ function readKeyFile<Key>(
 }
 
 function createIosSender(config: PushConfig): PushSender | undefined {
-  const variables = {
-    APNS_KEY_FILE: config.APNS_KEY_FILE,
-    APNS_KEY_ID: config.APNS_KEY_ID,
-    APNS_TEAM_ID: config.APNS_TEAM_ID,
-  };
-  const [path, keyId, teamId] = Object.values(variables);
+  const {
+    APNS_KEY_FILE: path,
+    APNS_KEY_ID: keyId,
+    APNS_TEAM_ID: teamId,
+  } = config;
   if (!path && !keyId && !teamId) {
     return undefined;
   }
   if (!path || !keyId || !teamId) {
     throw new Error(
-      `APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID must be set together, received ${JSON.stringify(variables)}`,
+      `APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID must be set together, received ${path}, ${keyId} and ${teamId}`,
     );
   }
   const key = readKeyFile('APNS_KEY_FILE', path, parseApnsKey);
