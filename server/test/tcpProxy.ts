@@ -13,7 +13,6 @@ export interface TcpProxy {
   /** Keeps all connections open but forwards nothing until `reconnect`. */
   pause(): void;
   reconnect(): void;
-  close(): Promise<void>;
 }
 
 /** Starts a loopback proxy through which the current test cuts connections. */
@@ -46,12 +45,10 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     sockets.forEach(socket => socket.destroy());
   }
 
-  async function close(): Promise<void> {
+  registerCleanup(() => {
     disconnect();
-    await once(server.close(), 'close');
-  }
-
-  registerCleanup(close);
+    return once(server.close(), 'close');
+  });
   return {
     url: url.href.replace(/\/$/, ''),
     disconnect,
@@ -65,6 +62,5 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
       }
       state = 'connected';
     },
-    close,
   };
 }

@@ -99,7 +99,8 @@ describe.each(PUSH_PLATFORMS)('the sender for %s', platform => {
         { ...provider, url: proxy.url },
         { timeoutMs: 500 },
       );
-      registerCleanup(proxy.close);
+      // The sender cannot close while the proxy holds its connection.
+      registerCleanup(proxy.disconnect);
       proxy[action]();
 
       expect(await sendToTokens(sender, ['a', 'b'])).toEqual([

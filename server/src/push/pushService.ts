@@ -4,7 +4,7 @@ import {
 } from '@torenwacht/common/subscription';
 import type { UnitIndex } from '@torenwacht/common/units';
 import type { Pool } from 'pg';
-import { Registry } from 'prom-client';
+import type { Registry } from 'prom-client';
 import type { DeliveryQueue } from '../incidents/incidentWriter';
 import type { TestRecipient } from '../subscriptions/subscriptionQueries';
 import { queueDeliveryJobs, runDeliveryJob } from './delivery';
@@ -32,7 +32,7 @@ export const JOB_CONCURRENCY = 4;
 interface PushServiceOptions extends Omit<SendDependencies, 'metrics'> {
   pool: Pool;
   getUnitIndex: () => UnitIndex;
-  metricsRegistry?: Registry;
+  metricsRegistry: Registry;
 }
 
 export interface PushService extends DeliveryQueue {
@@ -54,8 +54,11 @@ export function createPushService(options: PushServiceOptions): PushService {
     Object.values(getQueueNames(platform)),
   );
   const jobStore = createJobStore(pool, logger);
-  const registry = options.metricsRegistry ?? new Registry();
-  const metrics = createPushMetrics(registry, jobStore, queueNames);
+  const metrics = createPushMetrics(
+    options.metricsRegistry,
+    jobStore,
+    queueNames,
+  );
   const dependencies = { ...options, jobStore, metrics, platforms };
 
   const workers = queueNames.map(queueName =>

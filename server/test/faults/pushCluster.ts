@@ -6,8 +6,9 @@ import { registerCleanup } from '../cleanup';
 import { INGEST_HEADERS } from '../ingest/ingestRequests';
 import { GRONINGEN_FIRE } from '../push/seedSubscriptions';
 import { startTestProvider, type TestProvider } from '../push/testProviders';
-import { spawnServerProcess, type ServerProcess } from '../serverProcess';
+import type { ServerProcess } from '../serverProcess';
 import { createTestDatabase } from '../testDatabase';
+import { spawnTestServer } from '../testServer';
 
 /** The most pushes that one process has in flight for one platform. */
 export const ACTIVE_PUSH_COUNT = JOB_CONCURRENCY * BATCH_SIZE;
@@ -27,14 +28,8 @@ export async function createPushCluster() {
   });
   registerCleanup(removeFiles);
 
-  async function spawnServer(overrides: Record<string, string> = {}) {
-    const server = await spawnServerProcess({
-      DATABASE_URL: url,
-      ...variables,
-      ...overrides,
-    });
-    registerCleanup(() => server.stop('SIGKILL'));
-    return server;
+  function spawnServer(overrides: Record<string, string> = {}) {
+    return spawnTestServer({ DATABASE_URL: url, ...variables, ...overrides });
   }
 
   return { databaseUrl: url, pool, database, apns, fcm, spawnServer };

@@ -1,4 +1,3 @@
-import { registerCleanup } from '../cleanup';
 import { seedSubscriptions } from '../push/seedSubscriptions';
 import { waitForEmptyQueues } from '../push/waitForEmptyQueues';
 import { startTcpProxy } from '../tcpProxy';
@@ -23,7 +22,6 @@ it.each([
     const cluster = await createPushCluster();
     const provider = cluster[providerName];
     const proxy = await startTcpProxy(provider.url);
-    registerCleanup(proxy.close);
     await seedSubscriptions(cluster.database, platform, 20);
     const server = await cluster.spawnServer({ [variableName]: proxy.url });
 
@@ -45,7 +43,6 @@ it('resumes a fan-out after the database connection was cut', async () => {
   const { databaseUrl, pool, database, apns, spawnServer } =
     await createPushCluster();
   const proxy = await startTcpProxy(databaseUrl);
-  registerCleanup(proxy.close);
   await seedSubscriptions(database, 'ios', SUBSCRIBER_COUNT);
   const server = await spawnServer({ DATABASE_URL: proxy.url });
 

@@ -30,7 +30,7 @@ interface SenderOptions {
 
 let sharedCredentials: Promise<MockCredentials> | undefined;
 
-export function getTestCredentials(): Promise<MockCredentials> {
+function getTestCredentials(): Promise<MockCredentials> {
   return (sharedCredentials ??= generateMockCredentials());
 }
 

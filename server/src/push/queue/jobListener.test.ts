@@ -11,7 +11,6 @@ import { createJobListener, notifyJobListeners } from './jobListener';
 async function startListener() {
   const { url, database } = await createEmptyTestDatabase();
   const proxy = await startTcpProxy(url);
-  registerCleanup(proxy.close);
   const { pool } = connectTestDatabase(proxy.url);
   const onJobsQueued = jest.fn();
   const listener = createJobListener(
