@@ -26,7 +26,11 @@ export default function TabBar({
   }, [isLiveActive, hasUnseenArrivals]);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      collapsable={false}
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => (
         <TabBarButton
           key={key}

@@ -24,7 +24,7 @@ export default function TimeStepper({
     <Row
       title={label}
       trailing={
-        <View aria-live="polite" style={styles.stepper}>
+        <View collapsable={false} aria-live="polite" style={styles.stepper}>
           <IconButton
             icon="minus"
             label={t('alertOptions.earlier', { label })}

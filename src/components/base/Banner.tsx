@@ -15,7 +15,7 @@ interface BannerProps {
 export default function Banner({ icon, message }: BannerProps): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View accessible aria-live="polite" style={styles.banner}>
       <Icon name={icon} color={styles.message.color} size={18} />
       <AppText
         variant="label"

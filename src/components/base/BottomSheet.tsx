@@ -50,6 +50,7 @@ export default function BottomSheet({
           style={StyleSheet.absoluteFill}
         />
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, sheetBounds]}
         >

@@ -20,7 +20,7 @@ export default function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" style={styles.group}>
+    <View collapsable={false} role="radiogroup" style={styles.group}>
       {values.map(value => {
         const isSelected = value === selectedValue;
         return (

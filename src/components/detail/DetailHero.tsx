@@ -1,7 +1,7 @@
 import type { Incident } from '@torenwacht/common/incident';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getIncidentIcon } from '../../data/icons';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useServices } from '../../hooks/useServices';
@@ -23,6 +23,9 @@ interface DetailHeroProps {
   incident: Incident;
 }
 
+/** The width of "Koolmonoxidemelder" at 100% text, with the screen padding. */
+const HEADLINE_WORD_WIDTH = 270;
+
 // The gradient is the same in both themes, and so is everything on it.
 const { colors, tints } = lightTheme;
 
@@ -37,6 +40,7 @@ export default function DetailHero({ incident }: DetailHeroProps): ReactNode {
   );
   const badges = listIncidentBadges(incident, useUnitIndex());
   const address = preventRoadMarkerWrap(formatAddress(incident));
+  const windowWidth = useWindowDimensions().width;
   const isNarrow = useIsNarrowLayout();
   return (
     <GradientView colors={textGradient}>
@@ -55,7 +59,7 @@ export default function DetailHero({ incident }: DetailHeroProps): ReactNode {
           role="heading"
           variant={isNarrow ? 'screenTitle' : 'headline'}
           color="white"
-          maxFontSizeMultiplier={layout.headlineFontScale}
+          maxFontSizeMultiplier={windowWidth / HEADLINE_WORD_WIDTH}
         >
           {incident.readableText}
         </AppText>

@@ -132,7 +132,7 @@ export default {
           items: [
             {
               title: 'Betrokkenen',
-              text: 'Telefoonnummers en de postcodeletters in ambulanceberichten worden afgeschermd. De kaart wijst hooguit een straat of hectometerpaal aan. Na 30 dagen wordt een melding verwijderd.',
+              text: 'Telefoonnummers en de postcodeletters in berichten voor de ambulance worden afgeschermd. De kaart wijst hooguit een straat of hectometerpaal aan. Na 30 dagen wordt een melding verwijderd.',
             },
           ],
         },

@@ -80,7 +80,7 @@ export default {
     testAlarm: 'Stuur een proefalarm',
     testAlarmResults: {
       sent: 'Het proefalarm is onderweg',
-      rateLimited: 'Wacht even voordat je nog een proefalarm stuurt',
+      rateLimited: 'Wacht even voor je nog een proefalarm stuurt',
       failed: 'Het proefalarm kon niet worden verstuurd',
     },
   },
@@ -107,8 +107,7 @@ export default {
     thresholds: { all: 'Alles', prio2: 'Prio 1 en 2', prio1: 'Prio 1' },
     thresholdNote: 'Met een drempel vallen ook meldingen zonder prioriteit af.',
     types: 'Soorten meldingen',
-    typesNote:
-      'Wat uitstaat, geeft geen pushmelding, maar staat wel in de lijst.',
+    typesNote: 'Wat je uitzet, zie je alleen nog in de lijst.',
     excludableTypes: {
       automaticAlarm: {
         title: 'Automatische alarmen',
