@@ -61,7 +61,7 @@ export async function startBackend({
     postMessages: messages =>
       postMessages(
         apiServer.url,
-        messages.map(message => ({ time: clock.getTime(), ...message })),
+        messages.map(message => ({ time: clock.getCurrentDate(), ...message })),
       ),
     async close() {
       await previewServer.close();

@@ -1,5 +1,5 @@
 export interface Clock {
-  getTime(): Date;
+  getCurrentDate(): Date;
 }
 
-export const systemClock: Clock = { getTime: () => new Date() };
+export const systemClock: Clock = { getCurrentDate: () => new Date() };

@@ -110,7 +110,7 @@ export async function assembleServer({
     createPeriodicTask({
       name: 'Retention',
       intervalMs: RETENTION_INTERVAL_MS,
-      runTask: () => deleteExpiredData(database, clock.getTime()),
+      runTask: () => deleteExpiredData(database, clock.getCurrentDate()),
       logger,
     }),
     pushService,

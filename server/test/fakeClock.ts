@@ -8,7 +8,7 @@ export interface FakeClock extends Clock {
 export function createFakeClock(initialTimestamp: string): FakeClock {
   let timeMs = Date.parse(initialTimestamp);
   return {
-    getTime: () => new Date(timeMs),
+    getCurrentDate: () => new Date(timeMs),
     setTime(timestamp) {
       timeMs = Date.parse(timestamp);
     },

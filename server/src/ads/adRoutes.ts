@@ -44,7 +44,7 @@ export const adRoutes: RoutePlugin<AdRouteOptions> = async (
       if (!ads.some(({ id }) => id === report.adId)) {
         throw new HttpError(404, `No ad has adId ${report.adId}`);
       }
-      await addAdReport(database, report, clock.getTime());
+      await addAdReport(database, report, clock.getCurrentDate());
       request.log.info(report, 'A user reported an ad');
       reply.code(204);
     },

@@ -53,7 +53,7 @@ export async function forwardLines({
   const queue = createSendQueue(spool, sender);
 
   for await (const lines of readLines(input)) {
-    const now = clock.getTime();
+    const now = clock.getCurrentDate();
     await queue.addLines(lines.map(line => stampReceiverLine(line, now)));
   }
   hasInputEnded = true;

@@ -51,7 +51,7 @@ it.each([
     });
     await recordSourceStatus(database, {
       source: 'receiver',
-      lastMessageAt: clock.getTime(),
+      lastMessageAt: clock.getCurrentDate(),
     });
     clock.advanceTime(ageMinutes * MINUTE_MS);
 

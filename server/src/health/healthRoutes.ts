@@ -43,7 +43,8 @@ async function queryHealth({
   ]);
   const isReceiving = sourceStatuses.some(
     ({ lastMessageAt }) =>
-      clock.getTime().getTime() - lastMessageAt.getTime() <= receptionTimeoutMs,
+      clock.getCurrentDate().getTime() - lastMessageAt.getTime() <=
+      receptionTimeoutMs,
   );
   const sources = sourceStatuses.map(({ source, lastMessageAt }) => ({
     source,

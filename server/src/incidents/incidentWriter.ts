@@ -47,7 +47,7 @@ export function createIncidentWriter({
     lastReceivedAt: Date,
   ): IncidentRow[] {
     const firstTimeMs = Math.max(
-      clock.getTime().getTime(),
+      clock.getCurrentDate().getTime(),
       lastReceivedAt.getTime() + 1,
     );
     return rows.map((row, index) => ({

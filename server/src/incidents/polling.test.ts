@@ -36,7 +36,9 @@ it('delivers each incident once with two servers and writers whose clocks differ
   });
   const writers = [-10, 0, 0, 10].map((offsetMinutes, writerIndex) => ({
     database: writerIndex % 2 === 0 ? first.database : second.database,
-    clock: { getTime: () => new Date(Date.now() + offsetMinutes * MINUTE_MS) },
+    clock: {
+      getCurrentDate: () => new Date(Date.now() + offsetMinutes * MINUTE_MS),
+    },
     ids: Array.from({ length: 40 }, (_, index) => `${writerIndex}-${index}`),
   }));
   const { receivedIds, pollServer } = createPoller();

@@ -47,7 +47,7 @@ export function createIngestService({
     const messages = await restoreClampedTimes(
       database,
       chunk,
-      clock.getTime(),
+      clock.getCurrentDate(),
     );
     const counts = await incidentWriter.storeIncidents(
       messages.flatMap(message => {
@@ -79,7 +79,7 @@ export function createIngestService({
   }
 
   async function ingestReceiverLines(text: string): Promise<IngestResult> {
-    const batch = parseReceiverBatch(text, clock.getTime());
+    const batch = parseReceiverBatch(text, clock.getCurrentDate());
     const lineTimesMs = [...batch.messages, ...batch.parts].map(
       getDispatchedMs,
     );

@@ -39,7 +39,8 @@ export function registerDatabaseMetrics(
       const statuses = await getAvailableRows(listSourceStatuses(database));
       this.reset();
       for (const { source, lastMessageAt } of statuses) {
-        const ageMs = clock.getTime().getTime() - lastMessageAt.getTime();
+        const ageMs =
+          clock.getCurrentDate().getTime() - lastMessageAt.getTime();
         this.set({ source }, ageMs / SECOND_MS);
       }
     },

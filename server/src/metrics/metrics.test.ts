@@ -11,7 +11,7 @@ it('reports the age of each source', async () => {
   const { database } = await createTestServer({ metricsRegistry, clock });
   await recordSourceStatus(database, {
     source: 'receiver',
-    lastMessageAt: clock.getTime(),
+    lastMessageAt: clock.getCurrentDate(),
   });
 
   clock.advanceTime(42 * SECOND_MS);

@@ -39,7 +39,7 @@ export async function queueDeliveryJobs(
   transaction: Database,
   versions: Pick<DeliveryJob, 'incident' | 'previousIncident'>,
 ): Promise<void> {
-  if (clock.getTime() > getPushExpiry(versions.incident)) {
+  if (clock.getCurrentDate() > getPushExpiry(versions.incident)) {
     return;
   }
   const jobs: PgBoss.JobInsert<DeliveryJob>[] = [];
@@ -70,7 +70,7 @@ export async function runDeliveryJob(
 ): Promise<void> {
   const { database, jobStore, clock, logger, metrics } = dependencies;
   const { platform, incident, retryCount } = job;
-  const now = clock.getTime();
+  const now = clock.getCurrentDate();
   if (now > getPushExpiry(incident)) {
     logger.warn(
       { platform, incidentId: incident.id, retryCount },
@@ -85,7 +85,7 @@ export async function runDeliveryJob(
 
   if (listIdsWithStatus(outcomes, 'accepted').length > 0) {
     const latencyMs =
-      clock.getTime().getTime() - Date.parse(incident.receivedAt);
+      clock.getCurrentDate().getTime() - Date.parse(incident.receivedAt);
     metrics.latency.observe({ platform }, latencyMs / SECOND_MS);
   }
   for (const { ids, delaySeconds } of planRetries(outcomes, retryCount)) {

@@ -95,7 +95,7 @@ export function createPushService(options: PushServiceOptions): PushService {
     listFailingPlatforms: () => filterFailingPlatforms(database, platforms),
     async sendTestAlarm(recipient) {
       const { platform, tone } = recipient;
-      const notification = buildTestNotification(tone, clock.getTime());
+      const notification = buildTestNotification(tone, clock.getCurrentDate());
       const [outcome] = await sendPushes(dependencies, platform, [
         { notification, targets: [recipient] },
       ]);

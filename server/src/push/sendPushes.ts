@@ -107,7 +107,7 @@ export async function sendPushes(
   groups: PushGroup[],
 ): Promise<PushOutcome[]> {
   const { database, pushSenders, clock } = dependencies;
-  const sentAt = clock.getTime();
+  const sentAt = clock.getCurrentDate();
   const groupOutcomes = await Promise.all(
     groups.map(async ({ notification, targets }) => {
       const results = await pushSenders[platform]?.sendNotification(

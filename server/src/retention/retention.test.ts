@@ -31,7 +31,11 @@ it('deletes an idle subscription', async () => {
   const testDatabase = await createTestDatabase();
   const clock = createFakeClock(BASE_TIME);
   const subscription = v.parse(subscriptionSchema, buildSubscription());
-  await saveSubscription(testDatabase.database, subscription, clock.getTime());
+  await saveSubscription(
+    testDatabase.database,
+    subscription,
+    clock.getCurrentDate(),
+  );
   clock.advanceTime(365 * DAY_MS);
 
   const { pool } = await createTestServer({ testDatabase, clock });

@@ -13,7 +13,7 @@ describe('deleteIdleSubscriptions', () => {
     const deleteAfterDays = (dayCount: number) =>
       deleteIdleSubscriptions(
         api.database,
-        new Date(api.clock.getTime().getTime() + dayCount * DAY_MS),
+        new Date(api.clock.getCurrentDate().getTime() + dayCount * DAY_MS),
       );
     return { api, subscription, deleteAfterDays };
   }

@@ -33,7 +33,7 @@ export const subscriptionRoutes: RoutePlugin<{
       },
     },
     async (request, reply) => {
-      await saveSubscription(database, request.body, clock.getTime());
+      await saveSubscription(database, request.body, clock.getCurrentDate());
       return reply.code(204).send();
     },
   );
@@ -81,7 +81,7 @@ export const subscriptionRoutes: RoutePlugin<{
       const isReserved = await reserveTestAlarm(
         database,
         recipient.id,
-        clock.getTime(),
+        clock.getCurrentDate(),
         TEST_ALARM_INTERVAL_SECONDS * SECOND_MS,
       );
       if (!isReserved) {

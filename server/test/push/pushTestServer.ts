@@ -42,7 +42,7 @@ export async function createPushTestServer(
     text: string,
     { capcodes = [], ageMs = 0 }: MessageOptions = {},
   ) {
-    const time = new Date(clock.getTime().getTime() - ageMs);
+    const time = new Date(clock.getCurrentDate().getTime() - ageMs);
     const response = await postLines(server, [
       formatReceiverLine({ time, capcodes, text }),
     ]);

@@ -71,7 +71,7 @@ export function createFeedPoller({
     }
     const { messages, skippedItemCount } = await parseFeed(
       xml,
-      clock.getTime(),
+      clock.getCurrentDate(),
     );
     if (skippedItemCount > 0) {
       logger.warn(

@@ -28,7 +28,7 @@ async function ingestItemHourly(item) {
     getUnitIndex: () => createUnitIndex(BUNDLED_UNITS),
   });
   for (let pollIndex = 0; pollIndex < 4; pollIndex += 1) {
-    const feed = await parseFeed(formatRssFeed([item]), clock.getTime());
+    const feed = await parseFeed(formatRssFeed([item]), clock.getCurrentDate());
     await ingestMessages(feed.messages);
     clock.advanceTime(HOUR_MS);
   }

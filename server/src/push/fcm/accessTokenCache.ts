@@ -50,7 +50,7 @@ export function createAccessTokenCache(
   let pendingRenewal: Promise<string> | null = null;
 
   async function renewAccessToken(signal: AbortSignal): Promise<string> {
-    const now = clock.getTime();
+    const now = clock.getCurrentDate();
     const { statusCode, body } = await request(account.tokenUrl, {
       dispatcher,
       signal,
@@ -77,7 +77,7 @@ export function createAccessTokenCache(
 
   return {
     async getAccessToken(signal) {
-      if (cached && clock.getTime().getTime() < cached.renewAtMs) {
+      if (cached && clock.getCurrentDate().getTime() < cached.renewAtMs) {
         return cached.accessToken;
       }
       pendingRenewal ??= renewAccessToken(signal).finally(() => {

@@ -27,7 +27,7 @@ async function connectSender() {
 
 it('sends a data-only message with high priority and the remaining TTL', async () => {
   const { provider, clock, sender } = await connectSender();
-  const expiresAt = new Date(clock.getTime().getTime() + 14 * MINUTE_MS);
+  const expiresAt = new Date(clock.getCurrentDate().getTime() + 14 * MINUTE_MS);
 
   await sender.sendNotification({ ...notification, expiresAt }, ['token']);
 

@@ -76,7 +76,7 @@ export function createFcmSender(options: FcmSenderOptions): PushSender {
     const retryAfter = headers['retry-after']?.toString();
     return classifyFcmResponse(
       { statusCode, retryAfter, body },
-      clock.getTime(),
+      clock.getCurrentDate(),
     );
   }
 
@@ -99,7 +99,7 @@ export function createFcmSender(options: FcmSenderOptions): PushSender {
 
   return {
     sendNotification(notification, pushTokens) {
-      const message = buildFcmMessage(notification, clock.getTime());
+      const message = buildFcmMessage(notification, clock.getCurrentDate());
       return postMessages(message, pushTokens).catch((error: Error) =>
         pushTokens.map(() => classifyRequestError(error)),
       );
