@@ -33,16 +33,19 @@ export async function startDevCommand(
   const closeEvent = once(child, 'close');
 
   /** Sends the signal of Ctrl-C and waits for the exit. */
-  async function interrupt() {
+  async function interruptCommand() {
     child.kill('SIGINT');
     const [exitCode] = await closeEvent;
     return { exitCode, stderr };
   }
 
-  registerCleanup(interrupt);
+  registerCleanup(interruptCommand);
   await waitUntil(
     () => PREVIEW_URL_PATTERN.test(stdout) || child.exitCode !== null,
     STARTUP_TIMEOUT_MS,
   );
-  return { previewUrl: stdout.match(PREVIEW_URL_PATTERN)?.[0], interrupt };
+  return {
+    previewUrl: stdout.match(PREVIEW_URL_PATTERN)?.[0],
+    interrupt: interruptCommand,
+  };
 }

@@ -33,15 +33,15 @@ export function createPeriodicTask({
     timer = setTimeout(start, intervalMs);
   }
 
-  function start(): Promise<void> {
+  function startTask(): Promise<void> {
     currentRun = runAndReschedule();
     return currentRun;
   }
 
-  async function stop(): Promise<void> {
+  async function stopTask(): Promise<void> {
     await currentRun;
     clearTimeout(timer);
   }
 
-  return { start, stop };
+  return { start: startTask, stop: stopTask };
 }

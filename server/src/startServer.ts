@@ -58,7 +58,7 @@ export async function startServer({
     });
   }
 
-  async function close(): Promise<void> {
+  async function closeResources(): Promise<void> {
     await metricsServer?.close();
     await apiServer.close();
     await pool.end();
@@ -71,9 +71,13 @@ export async function startServer({
       port: config.PORT,
       variableNames: 'PORT or HOST',
     });
-    return { url, metricsUrl: await startMetricsServer(), close };
+    return {
+      url,
+      metricsUrl: await startMetricsServer(),
+      close: closeResources,
+    };
   } catch (error) {
-    await close();
+    await closeResources();
     throw error;
   }
 }

@@ -49,7 +49,7 @@ export async function spawnServerProcess(
   child.stderr.on('data', chunk => (output += chunk));
   const closed = once(child, 'close').then(() => (isClosed = true));
 
-  async function stop(signal?: NodeJS.Signals): Promise<number | null> {
+  async function stopProcess(signal?: NodeJS.Signals): Promise<number | null> {
     child.kill(signal);
     await closed;
     return child.exitCode;
@@ -58,11 +58,11 @@ export async function spawnServerProcess(
   await waitUntil(
     () => isClosed || STARTED_LINE_PATTERN.test(output),
     STARTUP_TIMEOUT_MS,
-  ).catch(() => stop('SIGKILL'));
+  ).catch(() => stopProcess('SIGKILL'));
   const startedLine = STARTED_LINE_PATTERN.exec(output);
   if (!startedLine) {
     throw new Error(`Server exited with code ${child.exitCode}: ${output}`);
   }
   const { url, metricsUrl, pid } = JSON.parse(startedLine[0]);
-  return { url, metricsUrl, pid, getOutput: () => output, stop };
+  return { url, metricsUrl, pid, getOutput: () => output, stop: stopProcess };
 }

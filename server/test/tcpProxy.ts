@@ -40,25 +40,25 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  function disconnect(): void {
+  function disconnectClients(): void {
     state = 'disconnected';
     sockets.forEach(socket => socket.destroy());
   }
 
   registerCleanup(() => {
-    disconnect();
+    disconnectClients();
     return once(server.close(), 'close');
   });
   return {
     url: url.href.replace(/\/$/, ''),
-    disconnect,
+    disconnect: disconnectClients,
     pause() {
       state = 'paused';
       sockets.forEach(socket => socket.unpipe());
     },
     reconnect() {
       if (state === 'paused') {
-        disconnect();
+        disconnectClients();
       }
       state = 'connected';
     },

@@ -59,7 +59,7 @@ export function createPushOpenQueue(): PushOpenQueue {
     }
   }
 
-  function subscribe(listener: OpenListener): Unsubscribe {
+  function addOpenListener(listener: OpenListener): Unsubscribe {
     listeners.add(listener);
     const unsubscribeNotifee = notifee.onForegroundEvent(handleNotifeeEvent);
     const nativeSubscription =
@@ -81,6 +81,6 @@ export function createPushOpenQueue(): PushOpenQueue {
   return {
     registerBackgroundHandler: () =>
       notifee.onBackgroundEvent(handleNotifeeEvent),
-    subscribe,
+    subscribe: addOpenListener,
   };
 }
