@@ -7,6 +7,11 @@ describe('messageType', () => {
     ['P 1 (Intrekken Alarm Brw) BR woning Hereweg Groningen', 'cancellation'],
     ['P 1 BNN-01 BR woning Hereweg Groningen Inzet vervalt!', 'cancellation'],
     ['P 1 BNN-01 BR woning Hereweg Groningen ingetrokken', 'cancellation'],
+    [
+      'P 1 BNN-01 BR woning (vervallen inzet) Hereweg Groningen',
+      'cancellation',
+    ],
+    ['P 1 BNN-01 BR gebouw (vervallen pand) Hereweg Groningen', 'dispatch'],
     ['HELI WORDT GEANNULEERD', 'cancellation'],
     ['P 3 OEFENING BNN-09 BR gebouw Hereweg Groningen', 'exercise'],
     [

@@ -11,12 +11,24 @@ import { MESSAGE_TYPE_PHRASES } from './vocabulary/keywords';
 type TypeMatch = PhraseMatch<MessageType>;
 
 const LEADING_CALL_OUT_PATTERN = /^(inzet|spoed|grip)\b/i;
+const DERELICT_DETAIL_PATTERN = /^vervallen (?!alarm|inzet|melding|rit)\w+\)/i;
 
 const messageTypeIndex = createPhraseIndex(MESSAGE_TYPE_PHRASES);
 
 /** True for "geen oefening". */
 function isNegated({ startIndex }: TypeMatch, layout: MessageLayout): boolean {
   return getKey(layout.tokens, startIndex - 1) === 'geen';
+}
+
+/** In a detail such as "(vervallen pand)", the word means derelict. */
+function isAdjective(
+  { startIndex }: TypeMatch,
+  layout: MessageLayout,
+): boolean {
+  const remainingText = layout.text.slice(
+    layout.tokens[startIndex]?.startOffset,
+  );
+  return DERELICT_DETAIL_PATTERN.test(remainingText);
 }
 
 /** A site such as "GGD Test Locatie" must not silence a real alarm. */
@@ -75,6 +87,7 @@ export function parseMessageType(
     .filter(
       match =>
         !isNegated(match, layout) &&
+        !isAdjective(match, layout) &&
         !isInSiteName(match, layout, hasStreet) &&
         !isDispatchRemark(match, layout, hasStreet),
     )
