@@ -30,7 +30,7 @@ export function createPeriodicTask({
     } catch (error) {
       logger.warn({ err: error }, `${name} failed`);
     }
-    timer = setTimeout(start, intervalMs);
+    timer = setTimeout(startTask, intervalMs);
   }
 
   function startTask(): Promise<void> {
