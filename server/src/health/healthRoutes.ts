@@ -7,7 +7,7 @@ import type { Database } from '../database/database';
 import type { RoutePlugin } from '../http/typeProvider';
 import { listSourceStatuses } from '../ingest/sourceStatus';
 import type { PushService } from '../push/pushService';
-import { rejectAfterTimeout } from '../rejectAfterTimeout';
+import { rejectAfterTimeout } from '@torenwacht/common/rejectAfterTimeout';
 
 const DATABASE_TIMEOUT_MS = 4 * SECOND_MS;
 

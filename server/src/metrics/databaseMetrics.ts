@@ -5,7 +5,7 @@ import { listAdReports } from '../ads/adReportQueries';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { listSourceStatuses } from '../ingest/sourceStatus';
-import { rejectAfterTimeout } from '../rejectAfterTimeout';
+import { rejectAfterTimeout } from '@torenwacht/common/rejectAfterTimeout';
 
 const QUERY_TIMEOUT_MS = 4 * SECOND_MS;
 

@@ -1,3 +1,4 @@
+import { rejectAfterTimeout } from '@torenwacht/common/rejectAfterTimeout';
 import { Platform } from 'react-native';
 import TorenwachtPlatform from '../../../specs/NativeTorenwachtPlatform';
 import type { PushGateway } from '../../pushGateway';
@@ -10,15 +11,11 @@ const REGISTRATION_TIMEOUT_MS = 15_000;
 
 /** Offline, iOS never answers. A late token arrives through `onTokenChange`. */
 function requestPushToken(): Promise<string | null> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      reject(new Error(`No push token within ${REGISTRATION_TIMEOUT_MS} ms`));
-    }, REGISTRATION_TIMEOUT_MS);
-
-    TorenwachtPlatform.registerForPush()
-      .finally(() => clearTimeout(timer))
-      .then(resolve, reject);
-  });
+  return rejectAfterTimeout(
+    TorenwachtPlatform.registerForPush(),
+    REGISTRATION_TIMEOUT_MS,
+    `No push token within ${REGISTRATION_TIMEOUT_MS} ms`,
+  );
 }
 
 export function createPushGateway(openQueue: PushOpenQueue): PushGateway {
